@@ -1,0 +1,17 @@
+import { configure } from '@testing-library/react-native';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+configure({ asyncUtilTimeout: 10_000 });
+
+// Timers advance only inside Testing Library's async utilities, so no update escapes act().
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+
+afterEach(() => {
+  jest.clearAllTimers();
+});
