@@ -1,0 +1,15 @@
+import { CodedError } from '../common/CodedError';
+
+export type ModuleFormatErrorCode =
+  | 'truncated-header'
+  | 'truncated-patterns'
+  | 'compressed-file'
+  | 'other-tracker-format'
+  | 'unsupported-channel-count'
+  | 'unsupported-variant'
+  | 'compressed-samples'
+  | 'unknown-tag'
+  | 'invalid-song-length'
+  | 'too-many-patterns';
+
+export class ModuleFormatError extends CodedError<ModuleFormatErrorCode> {}
