@@ -5,6 +5,9 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// The test renderer creates no native views, so the sheet's scroll view has no handle.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+
 configure({ asyncUtilTimeout: 10_000 });
 
 // Timers advance only inside Testing Library's async utilities, so no update escapes act().

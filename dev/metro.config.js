@@ -1,0 +1,9 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+// The app's source and node_modules are in the parent directory; Skia's web build is an asset.
+config.watchFolders = [path.dirname(__dirname)];
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;

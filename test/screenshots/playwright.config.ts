@@ -1,0 +1,3 @@
+import { createPlaywrightConfig, VIEWPORTS } from '../support/playwrightConfig';
+
+export default createPlaywrightConfig(Object.keys(VIEWPORTS), { testMatch: '*.screenshots.ts' });

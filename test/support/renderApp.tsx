@@ -1,0 +1,41 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+
+import { createFakeServices } from '../../dev/createFakeServices';
+import { App } from '../../src/App';
+
+/** Renders the real app on fakes and waits for the Library. Pass `services` again to restart. */
+export async function renderApp(services = createFakeServices()) {
+  render(<App services={services} />);
+  await screen.findByRole('tab', { name: 'Library' });
+  await advanceTime(0);
+  return services;
+}
+
+export async function advanceTime(milliseconds) {
+  await act(() => jest.advanceTimersByTimeAsync(milliseconds));
+}
+
+export async function pressControl(role, name) {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await advanceTime(0);
+}
+
+export async function pressButton(name) {
+  await pressControl('button', name);
+}
+
+export async function pressTab(name) {
+  await pressControl('tab', name);
+}
+
+/** Performs a screen reader action, such as `increment` on a stepper. */
+export async function performAccessibilityAction(element, actionName) {
+  fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } });
+  await advanceTime(0);
+}
+
+/** Presses and releases the on-screen piano key with `noteName`, such as `C-3`. */
+export async function pressPianoKey(noteName) {
+  await performAccessibilityAction(await screen.findByLabelText(noteName), 'activate');
+  await advanceTime(300);
+}
