@@ -6,6 +6,7 @@ import { BrowserFileExchange } from './browser/BrowserFileExchange';
 import { BrowserFileStorage } from './browser/BrowserFileStorage';
 import { BrowserHardwareKeyboard } from './browser/BrowserHardwareKeyboard';
 import { createFakeServices, type FakeServices } from './createFakeServices';
+import { FakeCloudStorage } from './fakes/FakeCloudStorage';
 
 type BrowserServices = {
   keyValueStorage: KeyValueStorage;
@@ -18,12 +19,15 @@ type BrowserServices = {
 export type PreviewServices = Omit<FakeServices, keyof BrowserServices> & BrowserServices;
 
 /** The fakes, plus the browser's audio output, storage, file dialogs and key events. */
-export function createPreviewServices(): PreviewServices {
+export async function createPreviewServices(): Promise<PreviewServices> {
+  const fileStorage = new BrowserFileStorage();
+  await fileStorage.loadFiles();
   return {
     ...createFakeServices(),
     keyValueStorage: AsyncStorage,
     audioEngine: new BrowserAudioEngine(),
-    fileStorage: new BrowserFileStorage(),
+    fileStorage,
+    cloudStorage: new FakeCloudStorage(fileStorage),
     fileExchange: new BrowserFileExchange(),
     hardwareKeyboard: new BrowserHardwareKeyboard(),
   };

@@ -7,7 +7,7 @@ import { createPreviewServices } from './createPreviewServices';
 import { applyScenarios } from './scenarios/applyScenarios';
 
 async function startPreview(): Promise<void> {
-  const services = createPreviewServices();
+  const services = await createPreviewServices();
   const scenarioList = new URLSearchParams(location.search).get('scenario');
   if (scenarioList) await applyScenarios(services, scenarioList.split(','));
 

@@ -13,6 +13,8 @@ import { Touchable, type TouchableProps } from './Touchable';
 export type ListRowProps = Omit<TouchableProps, 'children'> & {
   title: string;
   titleColor?: ColorName;
+  /** A badge directly after the title. */
+  titleAccessory?: ReactNode;
   subtitle?: string;
   subtitleColor?: ColorName;
   /** Shown in a tile. Use `leading` for anything else. */
@@ -28,6 +30,7 @@ export type ListRowProps = Omit<TouchableProps, 'children'> & {
 export function ListRow({
   title,
   titleColor,
+  titleAccessory,
   subtitle,
   subtitleColor = 'textMuted',
   icon,
@@ -45,9 +48,17 @@ export function ListRow({
       {leading}
       {icon && <IconTile icon={icon} color={titleColor} />}
       <View style={styles.texts}>
-        <AppText variant="row" color={isSelected ? 'accent' : titleColor} numberOfLines={2}>
-          {title}
-        </AppText>
+        <HorizontalStack>
+          <AppText
+            variant="row"
+            color={isSelected ? 'accent' : titleColor}
+            numberOfLines={2}
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+          {titleAccessory}
+        </HorizontalStack>
         {subtitle !== undefined && (
           <AppText variant="caption" color={subtitleColor}>
             {subtitle}
@@ -95,5 +106,6 @@ const useStyles = createStyleHook((palette) => ({
   },
   bodyBeforeControls: { paddingRight: SPACING.sm },
   texts: { flex: 1, gap: 1 },
+  title: { flexShrink: 1 },
   controls: { paddingRight: SPACING.sm },
 }));

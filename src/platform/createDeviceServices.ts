@@ -17,6 +17,7 @@ import { createDeviceSystem } from './system/createDeviceSystem';
 import { createDeviceTransferOut } from './transfer/createDeviceTransferOut';
 
 export function createDeviceServices(): Services {
+  const fileExchange = createDeviceFileExchange();
   return {
     system: createDeviceSystem(),
     keyValueStorage: AsyncStorage,
@@ -26,12 +27,12 @@ export function createDeviceServices(): Services {
     microphone: createDeviceMicrophone(),
     fileStorage: createDeviceFileStorage(),
     cloudStorage: createDeviceCloudStorage(),
-    fileExchange: createDeviceFileExchange(),
+    fileExchange,
     hardwareKeyboard: createDeviceHardwareKeyboard(),
     midiPort: createDeviceMidiPort(),
     linkSession: createDeviceLinkSession(),
     localNetwork: createDeviceLocalNetwork(),
     retroLink: createDeviceRetroLink(),
-    transferOut: createDeviceTransferOut(),
+    transferOut: createDeviceTransferOut(fileExchange),
   };
 }

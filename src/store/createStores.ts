@@ -1,4 +1,5 @@
 import type { Services } from '../services/Services';
+import { ModuleRepository } from '../services/storage/ModuleRepository';
 import {
   type AudioExportStore,
   createAudioExportStore,
@@ -7,6 +8,7 @@ import { type AutosaveStore, createAutosaveStore } from './autosave/createAutosa
 import { createDocumentStore, type DocumentStore } from './document/createDocumentStore';
 import { createEditorStore, type EditorStore } from './editor/createEditorStore';
 import { createHardwareStore, type HardwareStore } from './hardware/createHardwareStore';
+import { connectInterAppOutput } from './inter-app/connectInterAppOutput';
 import { createLibraryStore, type LibraryStore } from './library/createLibraryStore';
 import { createLinkStore, type LinkStore } from './link/createLinkStore';
 import { createMidiStore, type MidiStore } from './midi/createMidiStore';
@@ -45,10 +47,11 @@ export function createStores(services: Services): Stores {
   const settings = createSettingsStore({ services, toast });
   const document = createDocumentStore();
   const common = { services, toast, settings, document };
+  const repository = new ModuleRepository(services, () => settings.getState().cloudSync);
 
   const playback = createPlaybackStore(common);
-  const autosave = createAutosaveStore(common);
-  const library = createLibraryStore({ ...common, playback, autosave });
+  const autosave = createAutosaveStore({ ...common, repository });
+  const library = createLibraryStore({ ...common, repository, playback, autosave });
   const editor = createEditorStore({ ...common, playback });
   const noteInput = createNoteInputStore({ ...common, playback, editor });
   const sampleEditor = createSampleEditorStore({ ...common, playback, editor, library });
@@ -56,8 +59,9 @@ export function createStores(services: Services): Stores {
   const link = createLinkStore({ ...common, playback });
   const recorder = createRecorderStore({ ...common, playback, editor, link });
   const audioExport = createAudioExportStore({ ...common, playback });
-  const hardware = createHardwareStore({ ...common, playback, library });
+  const hardware = createHardwareStore({ ...common, playback, library, audioExport });
   const retro = createRetroStore({ ...common, library });
+  connectInterAppOutput(common);
 
   return {
     toast,

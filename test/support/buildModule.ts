@@ -16,7 +16,8 @@ import {
   type Sample,
   SAMPLE_SLOT_COUNT,
 } from '../../src/core/mod-format/Module';
-import { formatNote, getNotePeriod, MIN_NOTE } from '../../src/core/mod-format/notes';
+import { getNotePeriod, MIN_NOTE } from '../../src/core/mod-format/notes';
+import { parseCell } from '../../src/core/mod-format/parseCell';
 
 /** Row index to cells in editor notation, such as `{ 0: 'C-3 01 C40 | --- -- F03' }`. */
 type PatternText = Record<number, string>;
@@ -28,22 +29,6 @@ type ModuleOptions = {
   patterns?: PatternText[];
   samples?: Sample[];
 };
-
-const PERIOD_BY_NOTE_NAME = new Map(
-  createRange(36).map((index) => [formatNote(MIN_NOTE + index), getNotePeriod(MIN_NOTE + index)]),
-);
-
-/** Parses `C-3 01 C40`. Dashes mark an empty field, and trailing fields are optional. */
-export function parseCell(text: string): Cell {
-  const [note = '', sample = '', effect = ''] = text.trim().split(/\s+/);
-  const effectBits = parseInt(effect, 16) || 0;
-  return {
-    period: PERIOD_BY_NOTE_NAME.get(note) ?? 0,
-    sampleNumber: parseInt(sample, 10) || 0,
-    effect: effectBits >> 8,
-    parameter: effectBits & 0xff,
-  };
-}
 
 export function buildPattern(rows: PatternText, channelCount: ChannelCount = 4): Pattern {
   let pattern = createEmptyPattern(channelCount);

@@ -1,31 +1,37 @@
 import { type ReactNode, useState } from 'react';
 
 import { DisclosureRow } from '../../components/DisclosureRow';
-import type { IconName } from '../../components/Icon';
+import type { ListRowProps } from '../../components/ListRow';
 import type { OptionListProps } from '../../components/OptionList';
 import { OptionSheet } from '../../components/overlays/OptionSheet';
 
-type Props<Value> = OptionListProps<Value> & { icon: IconName; title: string; subtitle: string };
+type Props<Value> = OptionListProps<Value> &
+  Pick<ListRowProps, 'icon' | 'leading' | 'title' | 'subtitle' | 'subtitleColor'>;
 
 /** A setting that shows its current option and opens a sheet with the others. */
-export function OptionRow<Value>({ icon, title, subtitle, ...listProps }: Props<Value>): ReactNode {
+export function OptionRow<Value>({
+  options,
+  value,
+  onChange,
+  ...rowProps
+}: Props<Value>): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const currentOption = listProps.options.find((option) => option.value === listProps.value);
+  const currentOption = options.find((option) => option.value === value);
   return (
     <>
       <DisclosureRow
-        icon={icon}
-        title={title}
-        subtitle={subtitle}
         value={currentOption?.label}
         onPress={() => setIsSheetOpen(true)}
+        {...rowProps}
       />
       {isSheetOpen && (
         <OptionSheet
-          title={title}
-          subtitle={subtitle}
+          title={rowProps.title}
+          subtitle={rowProps.subtitle}
+          options={options}
+          value={value}
+          onChange={onChange}
           onClose={() => setIsSheetOpen(false)}
-          {...listProps}
         />
       )}
     </>

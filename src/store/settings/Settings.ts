@@ -17,6 +17,7 @@ const SETTINGS_SCHEMA = z.object({
   keyboardLayout: z.enum(['tablet', 'protracker']).catch('tablet'),
   shadowRows: z.boolean().catch(true),
   gridZoom: z.number().min(MIN_GRID_ZOOM).max(MAX_GRID_ZOOM).catch(1),
+  isDockCollapsed: z.boolean().catch(false),
   soundModel: z.enum(['a500', 'a1200', 'linear']).catch('a1200'),
   /** 0 is mono; 1 separates the channels completely, as the Amiga does. */
   stereoWidth: z.number().min(0).max(1).catch(0.5),
