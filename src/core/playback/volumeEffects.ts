@@ -1,0 +1,32 @@
+import { clampNumber } from '../common/numbers';
+import { MAX_VOLUME } from '../mod-format/Module';
+import type { Channel } from './Channel';
+import type { Dialect } from './dialect';
+import { advanceOscillator, configureOscillator, getOscillatorOffset } from './Oscillator';
+import { CENTER_PANNING } from './Voice';
+
+const TREMOLO_DEPTH_SHIFT = 6;
+
+export function setVolume(channel: Channel, volume: number): void {
+  channel.volume = clampNumber(volume, 0, MAX_VOLUME);
+  channel.voice.volume = channel.volume;
+}
+
+/** `Axy`. */
+export function slideVolume(channel: Channel, parameter: number): void {
+  const increase = parameter >> 4;
+  setVolume(channel, channel.volume + (increase > 0 ? increase : -parameter));
+}
+
+/** `7xy`. */
+export function applyTremolo(channel: Channel, parameter: number): void {
+  const tremolo = configureOscillator(channel.tremolo, parameter);
+  const offset = getOscillatorOffset(tremolo, channel.vibrato.phase, TREMOLO_DEPTH_SHIFT);
+  channel.voice.volume = clampNumber(channel.volume + offset, 0, MAX_VOLUME);
+  channel.tremolo = advanceOscillator(tremolo);
+}
+
+/** `8xx` and `E8x`. A `panning` above 1 asks for surround, which plays in the center. */
+export function setPanning(channel: Channel, dialect: Dialect, panning: number): void {
+  if (!dialect.isProTracker) channel.voice.panning = panning > 1 ? CENTER_PANNING : panning;
+}
