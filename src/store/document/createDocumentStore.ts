@@ -11,7 +11,7 @@ import {
 import { createEmptyModule, type Module, type Sample } from '../../core/mod-format/Module';
 
 /** Everything but the samples, so that undoing a note never removes a later recording. */
-type SongSnapshot = Omit<Module, 'samples' | 'source'>;
+type SongSnapshot = Omit<Module, 'samples'>;
 
 /** The open module. It stays open after the user leaves the editor. */
 export type DocumentState = {
@@ -47,8 +47,8 @@ const CLOSED_DOCUMENT = {
   sampleHistory: EMPTY_HISTORY,
 };
 
-function getSongSnapshot({ name, channelCount, orders, patterns }: Module): SongSnapshot {
-  return { name, channelCount, orders, patterns };
+function getSongSnapshot({ name, channelCount, orders, patterns, source }: Module): SongSnapshot {
+  return { name, channelCount, orders, patterns, source };
 }
 
 export function createDocumentStore(): DocumentStore {

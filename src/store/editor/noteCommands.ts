@@ -1,0 +1,128 @@
+import { getChordNotes } from '../../core/editing/autoChord';
+import type { CellAddress } from '../../core/editing/cellRange';
+import { updatePattern } from '../../core/editing/cells';
+import { quantizeRow } from '../../core/editing/quantize';
+import { type NoteEntry, writeNotes } from '../../core/editing/writeNotes';
+import { MAX_VOLUME } from '../../core/mod-format/Module';
+import { shiftNoteIntoRange } from '../../core/mod-format/notes';
+import { commitEdit } from './commitEdit';
+import { advanceCursor } from './cursorCommands';
+import { type EditorContext, getModule } from './EditorContext';
+import type { NoteCommands } from './EditorState';
+import { getFollowedPosition } from './transportCommands';
+
+const MAX_VELOCITY = 127;
+
+/** A tick lasts this many milliseconds divided by the BPM. */
+const TICK_DURATION_FACTOR = 2500;
+
+/** A key that goes down this soon after another that is still held belongs to the same chord. */
+const CHORD_WINDOW_MS = 60;
+
+/** An edit reaches the output in time when its row starts at least this much later. */
+const MIN_EDIT_LEAD_TIME_MS = 120;
+
+/** Where the next note is written. */
+type NoteTarget = CellAddress & {
+  patternIndex: number;
+  mergeKey: symbol;
+  /** Playback is about to play the row, so a preview would sound the note twice. */
+  isAheadOfPlayback: boolean;
+};
+
+export function createNoteCommands(context: EditorContext): NoteCommands {
+  const { get, set, services, settings, playback, toast } = context;
+  const previewIdsByHeldNote = new Map<number, string[]>();
+  let latestEntry: { note: number; timeMs: number; nextTarget: NoteTarget } | null = null;
+  let recordingKey = Symbol('recording');
+
+  function endRecording(): void {
+    recordingKey = Symbol('recording');
+  }
+
+  function findTarget(timeMs: number): NoteTarget {
+    const { cursor, patternIndex, quantizeRowCount } = get();
+    const audible = getFollowedPosition(context, timeMs);
+    if (!audible) {
+      return { ...cursor, patternIndex, mergeKey: Symbol('chord'), isAheadOfPlayback: false };
+    }
+    const isPatternLoop = playback.getState().mode === 'pattern';
+    const row = quantizeRow(getModule(context), audible, quantizeRowCount, isPatternLoop);
+    const leadTimeMs = (row.tickCount * TICK_DURATION_FACTOR) / audible.bpm;
+    return {
+      patternIndex: row.patternIndex,
+      rowIndex: row.rowIndex,
+      channelIndex: cursor.channelIndex,
+      mergeKey: recordingKey,
+      isAheadOfPlayback: leadTimeMs >= MIN_EDIT_LEAD_TIME_MS,
+    };
+  }
+
+  function recordEntries(note: number, entries: NoteEntry[], timeMs: number): NoteTarget {
+    const chordTarget =
+      latestEntry && timeMs - latestEntry.timeMs <= CHORD_WINDOW_MS ? latestEntry.nextTarget : null;
+    const target = chordTarget ?? findTarget(timeMs);
+    if (target.channelIndex >= getModule(context).channelCount) {
+      toast.getState().showToast({ kind: 'info', message: 'No channel left for that note' });
+      return target;
+    }
+    commitEdit(
+      context,
+      (module) =>
+        updatePattern(module, target.patternIndex, (pattern) =>
+          writeNotes(pattern, target, entries),
+        ),
+      { mergeKey: target.mergeKey },
+    );
+    const nextTarget = { ...target, channelIndex: target.channelIndex + entries.length };
+    latestEntry = { note, timeMs, nextTarget };
+    if (!chordTarget) advanceCursor(context);
+    return target;
+  }
+
+  function previewEntries(heldNote: number, entries: NoteEntry[]): void {
+    const previewIds = entries.map(({ note, sampleNumber, volume }, index) => {
+      const previewId = `editor:${heldNote}:${index}`;
+      playback.getState().startPreview(previewId, { sample: sampleNumber, note, volume });
+      return previewId;
+    });
+    previewIdsByHeldNote.set(heldNote, previewIds);
+  }
+
+  function getVelocityVolume(velocity: number | undefined): number | undefined {
+    if (velocity === undefined || !settings.getState().midiVelocityEnabled) return undefined;
+    return Math.round((velocity / MAX_VELOCITY) * MAX_VOLUME);
+  }
+
+  function releaseNote(note: number): void {
+    previewIdsByHeldNote.get(note)?.forEach((id) => playback.getState().stopPreview(id));
+    previewIdsByHeldNote.delete(note);
+    if (latestEntry?.note === note) latestEntry = null;
+  }
+
+  playback.subscribe((state, previousState) => {
+    if (state.status !== previousState.status) endRecording();
+  });
+
+  return {
+    setRecording(isRecording) {
+      endRecording();
+      set({ isRecording });
+    },
+    pressNote(note, { velocity, timeMs = services.audioEngine.getTimeMs() } = {}) {
+      releaseNote(note);
+      const { autoChord, sampleNumber, isRecording } = get();
+      const rootNote = shiftNoteIntoRange(note);
+      const volume = getVelocityVolume(velocity);
+      const entries = getChordNotes(rootNote, autoChord).map((chordNote) => ({
+        note: chordNote,
+        sampleNumber,
+        volume,
+      }));
+      const target = isRecording ? recordEntries(note, entries, timeMs) : null;
+      if (!target?.isAheadOfPlayback) previewEntries(note, entries);
+      set({ lastNote: rootNote });
+    },
+    releaseNote,
+  };
+}
