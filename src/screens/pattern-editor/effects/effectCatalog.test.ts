@@ -1,5 +1,5 @@
-import { parseCell } from '../../../../test/support/buildModule';
 import { createRange } from '../../../core/common/numbers';
+import { parseCell } from '../../../core/mod-format/parseCell';
 import { describeEffect, getEffectDefinition } from './effectCatalog';
 import { EXTENDED_EFFECTS } from './extendedEffects';
 import { MAIN_EFFECTS } from './mainEffects';

@@ -1,0 +1,105 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { HorizontalStack, Spacer } from '../../components/HorizontalStack';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useIsDocumentPlaying } from '../../hooks/useIsDocumentPlaying';
+import { useLayout } from '../../hooks/useLayout';
+import { SPACING } from '../../theme/tokens';
+import { HistoryButtons } from '../module/HistoryButtons';
+import { TransportStatus } from '../module/TransportBar';
+import { OrderStrip } from '../order-list/OrderStrip';
+import { InputDock } from './dock/InputDock';
+import { FollowButton, ResumeFollowButton } from './FollowButton';
+import { PatternGrid } from './grid/PatternGrid';
+import { SamplePanel } from './samples/SamplePanel';
+import { CursorMotionContext } from './useCursorCell';
+
+// In lower windows the order strip would leave too little room for the grid or the piano.
+const ORDER_STRIP_MIN_PORTRAIT_HEIGHT = 720;
+const ORDER_STRIP_MIN_LANDSCAPE_HEIGHT = 385;
+
+const SIDE_DOCK_WIDTH = 344;
+
+export function PatternTab({ transportRow }: { transportRow: ReactNode }): ReactNode {
+  const { isShort } = useLayout();
+  const isPlaying = useIsDocumentPlaying();
+  const isFollowing = useAppStore('editor', (editor) => editor.isFollowing);
+  const [isScrolling, setIsScrolling] = useState(false);
+  const grid = <PatternGrid onScrollingChange={setIsScrolling} />;
+
+  return (
+    <CursorMotionContext value={isScrolling || (isPlaying && isFollowing)}>
+      {isShort ? (
+        <SideBySideLayout grid={grid} />
+      ) : (
+        <StackedLayout grid={grid} transportRow={transportRow} />
+      )}
+    </CursorMotionContext>
+  );
+}
+
+function StackedLayout({
+  grid,
+  transportRow,
+}: {
+  grid: ReactNode;
+  transportRow: ReactNode;
+}): ReactNode {
+  const { isWide, isNarrow } = useLayout();
+  const { height } = useWindowDimensions();
+  const hasOrderStrip = !isNarrow || height >= ORDER_STRIP_MIN_PORTRAIT_HEIGHT;
+  return (
+    <View style={styles.column}>
+      {hasOrderStrip && (
+        <HorizontalStack gap={6}>
+          <OrderStrip />
+          <FollowButton />
+          {!isNarrow && <HistoryButtons />}
+        </HorizontalStack>
+      )}
+      <View style={styles.row}>
+        {grid}
+        {isWide && <SamplePanel />}
+        {!hasOrderStrip && <ResumeFollowButton />}
+      </View>
+      {transportRow}
+      <InputDock />
+    </View>
+  );
+}
+
+function SideBySideLayout({ grid }: { grid: ReactNode }): ReactNode {
+  const { height } = useWindowDimensions();
+  const isDockCollapsed = useAppStore('settings', (settings) => settings.isDockCollapsed);
+  const hasSelection = useAppStore('editor', (editor) => editor.selection !== null);
+  return (
+    <View style={styles.row}>
+      {grid}
+      {isDockCollapsed && !hasSelection ? (
+        <ResumeFollowButton />
+      ) : (
+        <View style={styles.sideDock}>
+          {height >= ORDER_STRIP_MIN_LANDSCAPE_HEIGHT && (
+            <HorizontalStack>
+              <OrderStrip />
+            </HorizontalStack>
+          )}
+          <HorizontalStack gap={6}>
+            <FollowButton />
+            <HistoryButtons />
+            <Spacer />
+            <TransportStatus />
+          </HorizontalStack>
+          <InputDock />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1, gap: SPACING.sm },
+  row: { flex: 1, flexDirection: 'row', gap: SPACING.sm },
+  sideDock: { width: SIDE_DOCK_WIDTH, justifyContent: 'space-between' },
+});

@@ -1,0 +1,95 @@
+import { type ReactNode, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Sheet } from '../../../components/overlays/Sheet';
+import { TileGrid } from '../../../components/TileGrid';
+import { Effect } from '../../../core/mod-format/Effect';
+import { type Cell, hasEffect } from '../../../core/mod-format/Module';
+import { SPACING } from '../../../theme/tokens';
+import { useEditorDensity } from '../../module/useEditorDensity';
+import { PadKey } from '../dock/PadKey';
+import { getEffectDefinition } from './effectCatalog';
+import type { EffectDefinition } from './EffectDefinition';
+import { EXTENDED_EFFECTS } from './extendedEffects';
+import { MAIN_EFFECTS } from './mainEffects';
+
+/** The compact pad scrolls, so it starts with the effects that songs use most. */
+const COMMON_EFFECTS = [Effect.SetVolume, Effect.VolumeSlide, Effect.Arpeggio, Effect.Vibrato];
+const COMPACT_ORDER = [...new Set([...COMMON_EFFECTS, ...MAIN_EFFECTS.keys()])];
+
+type Props = { cell: Cell; onSelect: (effect: number, parameter: number) => void };
+
+export function EffectKeys({ cell, onSelect }: Props): ReactNode {
+  const isCompact = useEditorDensity() === 'compact';
+  const [isExtendedSheetOpen, setIsExtendedSheetOpen] = useState(false);
+  const currentDefinition = hasEffect(cell) ? getEffectDefinition(cell) : undefined;
+
+  /** Picking the effect that the cell already has keeps its parameter. */
+  function selectEffect(effect: number, definition: EffectDefinition): void {
+    setIsExtendedSheetOpen(false);
+    onSelect(
+      effect,
+      definition === currentDefinition ? cell.parameter : definition.defaultParameter,
+    );
+  }
+
+  const keys = (isCompact ? COMPACT_ORDER : [...MAIN_EFFECTS.keys()]).map((effect) => {
+    const definition = MAIN_EFFECTS[effect];
+    return (
+      <PadKey
+        key={effect}
+        symbol={definition.notation[0]}
+        name={definition.shortName}
+        color={definition.color}
+        isSelected={hasEffect(cell) && cell.effect === effect}
+        style={isCompact && styles.compactKey}
+        onPress={() =>
+          effect === Effect.Extended
+            ? setIsExtendedSheetOpen(true)
+            : selectEffect(effect, definition)
+        }
+      />
+    );
+  });
+
+  return (
+    <>
+      {isCompact ? (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.compactKeys}
+        >
+          {keys}
+        </ScrollView>
+      ) : (
+        <TileGrid columnCount={8} style={StyleSheet.absoluteFill}>
+          {keys}
+        </TileGrid>
+      )}
+      {isExtendedSheetOpen && (
+        <Sheet title="Extended effects" onClose={() => setIsExtendedSheetOpen(false)}>
+          <TileGrid columnCount={4}>
+            {EXTENDED_EFFECTS.map((definition) => (
+              <PadKey
+                key={definition.notation}
+                symbol={definition.notation.slice(0, 2)}
+                name={definition.shortName}
+                color={definition.color}
+                isSelected={definition === currentDefinition}
+                style={styles.extendedKey}
+                onPress={() => selectEffect(Effect.Extended, definition)}
+              />
+            ))}
+          </TileGrid>
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  compactKeys: { gap: 6 },
+  compactKey: { minWidth: 64, paddingHorizontal: SPACING.md },
+  extendedKey: { minHeight: 60 },
+});

@@ -1,0 +1,66 @@
+import type { SheetAction } from '../../../components/overlays/ActionSheet';
+import type { PasteMode } from '../../../core/editing/clipboard';
+import { useActions, useStores } from '../../../hooks/useAppStore';
+
+export type SelectionSheetName = 'menu' | 'transpose' | 'fill' | 'sample';
+
+/** Returns every action on a selection, the most common first. */
+export function useSelectionActions(
+  openSheet: (sheetName: SelectionSheetName) => void,
+): SheetAction[] {
+  const { editor } = useStores();
+  const { cutSelection, copySelection, eraseSelection, interpolateSelection } =
+    useActions('editor');
+  const { renderSelectionToSample } = useActions('sampleEditor');
+
+  function pasteAtSelection(mode: PasteMode): void {
+    const { selection, setCursor, pasteClipboard } = editor.getState();
+    if (selection)
+      setCursor({ rowIndex: selection.firstRowIndex, channelIndex: selection.firstChannelIndex });
+    pasteClipboard(mode);
+  }
+
+  return [
+    { label: 'Cut', icon: 'cut-outline', onPress: cutSelection },
+    { label: 'Copy', icon: 'copy-outline', onPress: copySelection },
+    { label: 'Paste', icon: 'clipboard-outline', onPress: () => pasteAtSelection('overwrite') },
+    { label: 'Transpose', icon: 'swap-vertical-outline', onPress: () => openSheet('transpose') },
+    {
+      label: 'Fill',
+      icon: 'color-fill-outline',
+      description: 'Repeats a note in a rhythm',
+      onPress: () => openSheet('fill'),
+    },
+    {
+      label: 'Mix-paste',
+      icon: 'git-merge-outline',
+      description: 'Pastes without erasing what is there',
+      onPress: () => pasteAtSelection('mix'),
+    },
+    {
+      label: 'Interpolate',
+      icon: 'trending-up-outline',
+      description: 'Ramps from the first effect to the last',
+      onPress: interpolateSelection,
+    },
+    {
+      label: 'Change sample',
+      icon: 'swap-horizontal-outline',
+      description: 'Gives the notes another sound',
+      onPress: () => openSheet('sample'),
+    },
+    {
+      label: 'Render to sample',
+      icon: 'pulse-outline',
+      description: 'Bounces these rows into a free slot',
+      onPress: () => void renderSelectionToSample(),
+    },
+    {
+      label: 'Erase',
+      icon: 'trash-outline',
+      description: 'Empties the cells and keeps the clipboard',
+      isDestructive: true,
+      onPress: eraseSelection,
+    },
+  ];
+}
