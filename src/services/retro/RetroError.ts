@@ -1,0 +1,40 @@
+import { CodedError } from '../../core/common/CodedError';
+
+export type RetroErrorCode =
+  | 'timeout'
+  | 'unreachable'
+  | 'connection-lost'
+  | 'wrong-password'
+  | 'remote-control-off'
+  | 'refused'
+  | 'invalid-reply'
+  | 'corrupted-transfer'
+  | 'upload-too-large'
+  | 'download-too-large'
+  | 'listing-too-large'
+  | 'empty-file'
+  | 'is-directory'
+  | 'wrong-file-type'
+  | 'invalid-name'
+  | 'invalid-password';
+
+export class RetroError extends CodedError<RetroErrorCode> {}
+
+/** The device answered with an error. */
+export class RefusalError extends RetroError {
+  /** The device's own words, which the user sees. */
+  readonly replyText: string;
+
+  constructor(
+    statusCode: number,
+    replyText: string,
+    code: 'refused' | 'wrong-password' = 'refused',
+  ) {
+    super(code, `device replied ${statusCode} ${replyText}`);
+    this.replyText = replyText;
+  }
+}
+
+export function hasErrorCode(error: unknown, ...codes: RetroErrorCode[]): boolean {
+  return error instanceof RetroError && codes.includes(error.code);
+}
