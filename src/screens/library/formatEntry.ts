@@ -1,0 +1,30 @@
+import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
+import { isToday } from 'date-fns/isToday';
+import { isYesterday } from 'date-fns/isYesterday';
+
+import { formatCount, formatDuration, formatFileSize } from '../../core/common/formatting';
+import type { LibraryEntry } from '../../core/library/LibraryEntry';
+import {
+  UNAVAILABLE_MESSAGE,
+  UNSUPPORTED_MODULE_MESSAGE,
+} from '../../store/library/libraryMessages';
+
+/** Gives `Today`, `Yesterday`, `5 Jan` or `28 Dec 2025`. */
+export function formatDay(timeMs: number): string {
+  if (isToday(timeMs)) return 'Today';
+  if (isYesterday(timeMs)) return 'Yesterday';
+  return format(timeMs, isThisYear(timeMs) ? 'd MMM' : 'd MMM yyyy');
+}
+
+/** Returns the reason why the module cannot be opened, if there is one. */
+export function getEntryWarning(entry: LibraryEntry): string | undefined {
+  if (entry.cloudStatus === 'unavailable') return UNAVAILABLE_MESSAGE;
+  return entry.isUnsupported ? UNSUPPORTED_MODULE_MESSAGE : undefined;
+}
+
+/** Gives `8 channels · 2:41`, or the size of a file that has not been read. */
+export function formatEntryDetails({ summary, size }: LibraryEntry): string {
+  if (!summary) return formatFileSize(size);
+  return `${formatCount(summary.channelCount, 'channel')} · ${formatDuration(summary.durationSeconds)}`;
+}

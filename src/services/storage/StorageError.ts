@@ -1,0 +1,13 @@
+import { CodedError } from '../../core/common/CodedError';
+
+export type StorageErrorCode =
+  | 'read-failed'
+  | 'write-failed'
+  | 'file-too-large'
+  | 'picker-failed'
+  | 'share-failed'
+  | 'cloud-unavailable'
+  | 'cloud-refused'
+  | 'verification-failed';
+
+export class StorageError extends CodedError<StorageErrorCode> {}

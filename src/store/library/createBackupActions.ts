@@ -1,0 +1,37 @@
+import { parseModule } from '../../core/mod-format/parseModule';
+import { serializeModule } from '../../core/mod-format/serializeModule';
+import { type LibraryContext, runModuleAction } from './LibraryContext';
+import type { BackupActions } from './LibraryState';
+import { loadModuleForEditing } from './loadModuleForEditing';
+
+export function createBackupActions(context: LibraryContext): BackupActions {
+  const { repository, document, playback, toast, refresher } = context;
+
+  function restoreBackup(moduleId: string, backupNumber: number): Promise<void> {
+    return runModuleAction(context, { moduleId, failureMessage: 'Could not restore' }, async () => {
+      const bytes = await repository.backups.readBackup(moduleId, backupNumber);
+      const restoredModule = parseModule(bytes);
+      // The replaced version, with any unsaved edits, is kept even while backups are off.
+      const replacedBytes = serializeModule(await loadModuleForEditing(context, moduleId));
+      const replacedNumber = await repository.backups.addBackup(moduleId, replacedBytes);
+      await repository.writeModule(moduleId, bytes);
+
+      if (moduleId === playback.getState().moduleId) playback.getState().stopPlayback();
+      if (moduleId === document.getState().moduleId) {
+        document.getState().openDocument(moduleId, restoredModule);
+      }
+      toast.getState().showToast({
+        kind: 'success',
+        message: 'Version restored',
+        action: { label: 'Undo', onPress: () => void restoreBackup(moduleId, replacedNumber) },
+      });
+      await refresher.refreshAfterWrite();
+    });
+  }
+
+  return {
+    restoreBackup,
+    listBackups: (moduleId) =>
+      runModuleAction(context, { moduleId }, () => repository.backups.listBackups(moduleId)),
+  };
+}

@@ -1,0 +1,58 @@
+import { type LibraryContext, reportError, runModuleAction } from './LibraryContext';
+import type { CloudActions } from './LibraryState';
+import { loadModuleForEditing } from './loadModuleForEditing';
+
+export function createCloudActions(context: LibraryContext): CloudActions {
+  const { services, repository, document, settings, library, refresher } = context;
+  const { showToast } = context.toast.getState();
+
+  async function pickCloudDirectory(): Promise<void> {
+    try {
+      const directory = await services.cloudStorage.pickDirectory();
+      if (!directory) return;
+      await repository.cloudLinks.setDirectory(directory);
+      settings.getState().updateSettings({ cloudSync: true });
+      await refresher.refreshAfterWrite();
+    } catch (error) {
+      reportError(context, error, 'Could not use that folder');
+    }
+  }
+
+  async function enableCloudSync(): Promise<void> {
+    if (library.getState().cloudDirectory) settings.getState().updateSettings({ cloudSync: true });
+    else await pickCloudDirectory();
+  }
+
+  return {
+    pickCloudDirectory,
+    enableCloudSync,
+
+    moveToCloud({ id: moduleId, displayName }) {
+      const failureMessage = `Could not move “${displayName}” to the cloud`;
+      return runModuleAction(context, { moduleId, failureMessage }, async () => {
+        await enableCloudSync();
+        const directory = await repository.cloudLinks.getActiveDirectory();
+        if (!directory) return;
+        await repository.cloudSync.moveToCloud(moduleId, directory.uri, displayName);
+        showToast({ kind: 'success', message: `Moved “${displayName}” to ${directory.name}` });
+        await refresher.refreshCloud();
+      });
+    },
+
+    moveToDevice({ id: moduleId, displayName }) {
+      const failureMessage = `Could not move “${displayName}” to this device`;
+      return runModuleAction(context, { moduleId, failureMessage }, async () => {
+        const outcome = await repository.cloudSync.moveToDevice(moduleId);
+        if (outcome === 'synced') {
+          showToast({ kind: 'success', message: `Moved “${displayName}” to this device` });
+        } else {
+          refresher.reportConflict(moduleId, outcome);
+        }
+        // The moved file can be newer than the open document, whose next save would replace it.
+        if (moduleId === document.getState().moduleId)
+          await loadModuleForEditing(context, moduleId);
+        await refresher.refreshAfterWrite();
+      });
+    },
+  };
+}
