@@ -58,6 +58,7 @@ describe.each([
   ['a 1-word loop with a start', LOOP_OFFSET, [0, 3, 0, 1], { loopStart: 0, loopLength: 0 }],
   ['a loop past the end', LOOP_OFFSET, [0, 4, 0, 13], { loopStart: 8, loopLength: 24 }],
   ['a loop start in bytes', LOOP_OFFSET, [0, 16, 0, 8], { loopStart: 16, loopLength: 16 }],
+  ['a small loop start in bytes', LOOP_OFFSET, [0, 4, 0, 14], { loopStart: 4, loopLength: 28 }],
   ['a loop start past the end', LOOP_OFFSET, [0, 99, 0, 8], { loopLength: 0 }],
   ['text after a NUL', 20, 'Bass\0old', { name: 'Bass' }],
   ['garbage order entries', ORDER_TABLE_OFFSET + 5, [77, 255], { name: 'Square' }],

@@ -40,10 +40,10 @@ export function decodeSampleHeader(header: Uint8Array): SampleHeader {
 
 function repairLoop(storedLoop: Loop, sampleLength: number): Loop {
   let { loopStart } = storedLoop;
-  // Soundtracker stored the loop start in bytes instead of words.
+  const excess = loopStart + storedLoop.loopLength - sampleLength;
+  // Soundtracker stored the loop start in bytes instead of words; halving it makes the loop fit.
   const isStartInBytes =
-    loopStart + storedLoop.loopLength > sampleLength + LOOP_END_TOLERANCE &&
-    loopStart / 2 + storedLoop.loopLength <= sampleLength;
+    excess === loopStart / 2 || (excess > LOOP_END_TOLERANCE && excess < loopStart / 2);
   if (isStartInBytes) loopStart = (loopStart / 2) & ~1;
 
   const loopLength = Math.min(storedLoop.loopLength, sampleLength - loopStart);
