@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import type { TextInputProps } from 'react-native';
 
 import { TextField } from '../TextField';
 import { Dialog, type DialogProps } from './Dialog';
@@ -7,6 +8,7 @@ type Props = Omit<DialogProps, 'buttons' | 'children'> & {
   fieldLabel: string;
   initialText?: string;
   maxLength?: number;
+  inputMode?: TextInputProps['inputMode'];
   submitLabel: string;
   /** Returns the message for invalid text, which keeps the dialog open. */
   validateText?: (text: string) => string | undefined;
@@ -18,6 +20,7 @@ export function PromptDialog({
   fieldLabel,
   initialText = '',
   maxLength,
+  inputMode,
   submitLabel,
   validateText,
   onSubmit,
@@ -49,6 +52,7 @@ export function PromptDialog({
         maxLength={maxLength}
         hint={maxLength === undefined ? undefined : `${text.length} of ${maxLength} characters`}
         error={hasSubmitted ? error : undefined}
+        inputMode={inputMode}
         autoFocus
         selectTextOnFocus
         returnKeyType="done"
