@@ -1,12 +1,18 @@
-import { Effect } from '../mod-format/Effect';
-import { type Module, type Row, ROW_COUNT } from '../mod-format/Module';
+import { type Module, ROW_COUNT } from '../mod-format/Module';
 import type { PlaybackPosition } from '../playback/PlaybackPosition';
+import {
+  advanceRow,
+  applyFlowEffects,
+  createSongFlow,
+  getPatternIndex,
+  getTickSeconds,
+} from '../playback/SongFlow';
 
 export type QuantizedRow = {
   patternIndex: number;
   rowIndex: number;
-  /** The ticks until playback reaches the row; negative when the row has already started. */
-  tickCount: number;
+  /** The time until playback reaches the row; negative when the row has already started. */
+  leadTimeSeconds: number;
 };
 
 /**
@@ -19,25 +25,27 @@ export function quantizeRow(
   quantizeRowCount: number,
   isPatternLoop: boolean,
 ): QuantizedRow {
-  const { position, patternIndex, speed, tick } = audible;
+  const { position, patternIndex, speed, tick, bpm } = audible;
   const roundedRowIndex = roundRowIndex(audible, quantizeRowCount);
-  const countTicksUntil = (rowIndex: number): number =>
-    (rowIndex - audible.rowIndex) * speed - tick;
+  const loopedPatternIndex = isPatternLoop ? patternIndex : null;
+  const getSecondsUntil = (rowIndex: number): number =>
+    ((rowIndex - audible.rowIndex) * speed - tick) * getTickSeconds(bpm);
 
   for (let rowIndex = audible.rowIndex; rowIndex < roundedRowIndex; rowIndex++) {
-    const row = module.patterns[patternIndex][rowIndex];
-    const jumpTarget = findLastParameter(row, Effect.PositionJump);
-    const breakTarget = findLastParameter(row, Effect.PatternBreak);
-    if (jumpTarget === undefined && breakTarget === undefined && rowIndex < ROW_COUNT - 1) continue;
-
-    const nextPatternIndex = module.orders[jumpTarget ?? position + 1] ?? module.orders[0];
-    return {
-      patternIndex: isPatternLoop ? patternIndex : nextPatternIndex,
-      rowIndex: decodeBreakRow(breakTarget ?? 0),
-      tickCount: countTicksUntil(rowIndex + 1),
-    };
+    const flow = { ...createSongFlow(false), loopedPatternIndex, position, rowIndex };
+    applyFlowEffects(flow, module);
+    advanceRow(flow, module);
+    if (flow.hasWrapped || flow.position !== position) {
+      const leadTimeSeconds = getSecondsUntil(rowIndex + 1);
+      return {
+        patternIndex: getPatternIndex(flow, module),
+        rowIndex: flow.rowIndex,
+        leadTimeSeconds,
+      };
+    }
   }
-  return { patternIndex, rowIndex: roundedRowIndex, tickCount: countTicksUntil(roundedRowIndex) };
+  const leadTimeSeconds = getSecondsUntil(roundedRowIndex);
+  return { patternIndex, rowIndex: roundedRowIndex % ROW_COUNT, leadTimeSeconds };
 }
 
 /** Rounds as ProTracker does. */
@@ -45,13 +53,4 @@ function roundRowIndex({ rowIndex, tick, speed }: PlaybackPosition, rowCount: nu
   if (rowCount === 0) return rowIndex;
   if (rowCount === 1) return tick > Math.floor(speed / 2) ? rowIndex + 1 : rowIndex;
   return Math.round(rowIndex / rowCount) * rowCount;
-}
-
-function findLastParameter(row: Row, effect: number): number | undefined {
-  return row.filter((cell) => cell.effect === effect).pop()?.parameter;
-}
-
-function decodeBreakRow(parameter: number): number {
-  const rowIndex = (parameter >> 4) * 10 + (parameter & 0xf);
-  return rowIndex < ROW_COUNT ? rowIndex : 0;
 }

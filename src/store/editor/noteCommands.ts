@@ -13,14 +13,11 @@ import { getFollowedPosition } from './transportCommands';
 
 const MAX_VELOCITY = 127;
 
-/** A tick lasts this many milliseconds divided by the BPM. */
-const TICK_DURATION_FACTOR = 2500;
-
 /** A key that goes down this soon after another that is still held belongs to the same chord. */
 const CHORD_WINDOW_MS = 60;
 
 /** An edit reaches the output in time when its row starts at least this much later. */
-const MIN_EDIT_LEAD_TIME_MS = 120;
+const MIN_EDIT_LEAD_TIME_SECONDS = 0.12;
 
 /** Where the next note is written. */
 type NoteTarget = CellAddress & {
@@ -48,13 +45,12 @@ export function createNoteCommands(context: EditorContext): NoteCommands {
     }
     const isPatternLoop = playback.getState().mode === 'pattern';
     const row = quantizeRow(getModule(context), audible, quantizeRowCount, isPatternLoop);
-    const leadTimeMs = (row.tickCount * TICK_DURATION_FACTOR) / audible.bpm;
     return {
       patternIndex: row.patternIndex,
       rowIndex: row.rowIndex,
       channelIndex: cursor.channelIndex,
       mergeKey: recordingKey,
-      isAheadOfPlayback: leadTimeMs >= MIN_EDIT_LEAD_TIME_MS,
+      isAheadOfPlayback: row.leadTimeSeconds >= MIN_EDIT_LEAD_TIME_SECONDS,
     };
   }
 

@@ -10,23 +10,22 @@ import {
 } from '../../core/editing/orders';
 import { createEmptyPattern, type Module } from '../../core/mod-format/Module';
 import { commitEdit, type EditOptions } from './commitEdit';
-import { type EditorContext, getModule, isFollowingPlayback } from './EditorContext';
+import { suspendFollowing } from './cursorCommands';
+import { type EditorContext, getModule } from './EditorContext';
 import type { OrderCommands } from './EditorState';
 
 export function createOrderCommands(context: EditorContext): OrderCommands {
   const { get } = context;
-
-  /** An order edit never makes playback jump. */
-  function showPosition(position: number): void {
-    if (!isFollowingPlayback(context)) get().selectPosition(position);
-  }
 
   function editOrders(
     edit: (module: Module) => Module,
     resultPosition: number,
     options?: EditOptions,
   ): void {
-    if (commitEdit(context, edit, options)) showPosition(resultPosition);
+    if (!commitEdit(context, edit, options)) return;
+    // Selecting a position would otherwise make playback jump there.
+    suspendFollowing(context);
+    get().selectPosition(resultPosition);
   }
 
   return {
@@ -42,11 +41,8 @@ export function createOrderCommands(context: EditorContext): OrderCommands {
     },
     copyToNewPattern(position) {
       const { orders, patterns } = getModule(context);
-      const resultMessage = `Copied to pattern ${formatTwoDigits(patterns.length)}`;
       const pattern = patterns[orders[position]];
-      editOrders((module) => insertPattern(module, position + 1, pattern), position + 1, {
-        resultMessage,
-      });
+      editOrders((module) => insertPattern(module, position + 1, pattern), position + 1);
     },
     appendPosition(patternIndex) {
       const position = getModule(context).orders.length;
