@@ -11,6 +11,7 @@ import { ImportHost } from '../screens/library/ImportHost';
 import { ModuleScreen } from '../screens/module/ModuleScreen';
 import { RecorderScreen } from '../screens/recorder/RecorderScreen';
 import { SampleEditorScreen } from '../screens/sample-editor/SampleEditorScreen';
+import { SampleTaskHost } from '../screens/sample-editor/SampleTaskHost';
 import { EditorSettingsScreen } from '../screens/settings/SettingsScreen';
 import { ExportHost } from '../screens/share/ExportHost';
 import { useIsDarkTheme, usePalette } from '../theme/ThemeProvider';
@@ -46,6 +47,7 @@ export function RootNavigator(): ReactNode {
         </Stack.Navigator>
         <ImportHost />
         <ExportHost />
+        <SampleTaskHost />
       </OverlayProvider>
       <ToastHost />
     </NavigationContainer>

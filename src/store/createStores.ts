@@ -54,7 +54,7 @@ export function createStores(services: Services): Stores {
   const library = createLibraryStore({ ...common, repository, playback, autosave });
   const editor = createEditorStore({ ...common, playback });
   const noteInput = createNoteInputStore({ ...common, playback, editor });
-  const sampleEditor = createSampleEditorStore({ ...common, playback, editor, library });
+  const sampleEditor = createSampleEditorStore({ ...common, editor });
   const midi = createMidiStore({ ...common, playback, noteInput });
   const link = createLinkStore({ ...common, playback });
   const recorder = createRecorderStore({ ...common, playback, editor, link });

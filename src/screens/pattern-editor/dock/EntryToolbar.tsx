@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../../components/Button';
 import { HorizontalStack } from '../../../components/HorizontalStack';
 import { IconButton } from '../../../components/IconButton';
 import { useActions, useAppStore } from '../../../hooks/useAppStore';
 import { useLayout } from '../../../hooks/useLayout';
-import { MAX_OCTAVE, MIN_OCTAVE } from '../../../store/editor/EditorState';
 import { useEditorDensity } from '../../module/useEditorDensity';
 import { ToolButton } from '../tools/ToolButton';
 import { useDockTool } from '../tools/useDockTool';
@@ -16,7 +14,7 @@ import { CurrentSampleButton } from './CurrentSampleButton';
 import { EditStepControl } from './EditStepControl';
 import { EntryModeLabel } from './EntryModeLabel';
 import { FieldTabs } from './FieldTabs';
-import { usePianoRange } from './usePianoRange';
+import { OctaveButton } from './OctaveButton';
 
 export function EntryToolbar(): ReactNode {
   const isCompact = useEditorDensity() === 'compact';
@@ -57,20 +55,6 @@ function RegularTools(): ReactNode {
         <ToolButton key={tool.label} {...tool} />
       ))}
     </>
-  );
-}
-
-function OctaveButton(): ReactNode {
-  const { firstOctave, octaveCount } = usePianoRange();
-  const { setOctave } = useActions('editor');
-  const nextOctave = firstOctave + octaveCount > MAX_OCTAVE ? MIN_OCTAVE : firstOctave + 1;
-  return (
-    <Button
-      label={`Oct ${firstOctave}`}
-      accessibilityHint={`Changes to octave ${nextOctave}`}
-      shape="tool"
-      onPress={() => setOctave(nextOctave)}
-    />
   );
 }
 

@@ -38,6 +38,7 @@ export class RowPainter {
     typeface: SkTypeface,
   ) {
     this.font = Skia.Font(typeface, metrics.fontSize);
+    this.font.setLinearMetrics(true);
     this.baseline = Math.round((metrics.rowHeight + metrics.fontSize * CAP_HEIGHT_RATIO) / 2);
   }
 
