@@ -6,8 +6,17 @@ function formatFunction(name, isAsync) {
   return isAsync ? `async ${name}` : name;
 }
 
+/** Leaves out the members whose `@platform` tag names the other platform. */
+function filterMembers(members, platform) {
+  return members.filter((member) =>
+    typescript
+      .getJSDocTags(member)
+      .every(({ tagName, comment }) => tagName.text !== 'platform' || comment === platform),
+  );
+}
+
 /** Reads the `declare class`, its events type and the `requireNativeModule` call of index.ts. */
-function readTypeScriptDefinition(moduleName) {
+function readTypeScriptDefinition(moduleName, platform) {
   const source = readModuleFile(moduleName, 'index.ts');
   const file = typescript.createSourceFile(
     'index.ts',
@@ -20,8 +29,10 @@ function readTypeScriptDefinition(moduleName) {
   const eventsType = file.statements.find(({ name }) => name && name.text === eventsTypeName);
   return {
     name: source.match(/requireNativeModule<\w+>\(\s*'(\w+)'/)[1],
-    events: (eventsType?.type.members ?? []).map(({ name }) => name.text).sort(),
-    functions: moduleClass.members
+    events: filterMembers(eventsType?.type.members ?? [], platform)
+      .map(({ name }) => name.text)
+      .sort(),
+    functions: filterMembers(moduleClass.members, platform)
       .map(({ name, type }) => formatFunction(name.text, type.getText().startsWith('Promise<')))
       .sort(),
   };
@@ -62,17 +73,17 @@ function readModuleConfig(moduleName) {
 
 describe.each(MODULE_NAMES)('%s', (moduleName) => {
   describe.each([
-    ['Swift', '.swift'],
-    ['Kotlin', '.kt'],
-  ])('%s', (_language, extension) => {
+    ['ios', '.swift'],
+    ['android', '.kt'],
+  ])('%s', (platform, extension) => {
     test('defines the name, events and functions that TypeScript declares', () => {
       expect(readNativeDefinition(moduleName, extension)).toEqual(
-        readTypeScriptDefinition(moduleName),
+        readTypeScriptDefinition(moduleName, platform),
       );
     });
 
     test('sends only declared events', () => {
-      expect(readTypeScriptDefinition(moduleName).events).toEqual(
+      expect(readTypeScriptDefinition(moduleName, platform).events).toEqual(
         expect.arrayContaining(listSentEvents(moduleName, extension)),
       );
     });
@@ -91,4 +102,9 @@ describe.each(MODULE_NAMES)('%s', (moduleName) => {
     const [, className] = source.match(/class (\w+) : Module\(\)/);
     expect(readModuleConfig(moduleName).android.modules).toEqual([`${packageName}.${className}`]);
   });
+});
+
+test('event names are unique, because iOS sends an event to every module that declares it', () => {
+  const eventNames = MODULE_NAMES.flatMap((name) => readTypeScriptDefinition(name, 'ios').events);
+  expect(eventNames).toEqual([...new Set(eventNames)]);
 });
