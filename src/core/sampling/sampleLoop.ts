@@ -2,7 +2,11 @@ import { clampNumber } from '../common/numbers';
 import { MIN_LOOP_LENGTH, type Sample } from '../mod-format/Module';
 import { type FrameRange, roundToEven } from './FrameRange';
 
-export type LoopEdge = keyof FrameRange;
+export const LOOP_EDGES = ['start', 'end'] as const;
+export type LoopEdge = (typeof LOOP_EDGES)[number];
+
+/** The distance between two possible loop points, in bytes. */
+export const LOOP_STEP = 2;
 
 export function getLoop({ loopStart, loopLength }: Sample): FrameRange | undefined {
   return loopLength > 0 ? { start: loopStart, end: loopStart + loopLength } : undefined;

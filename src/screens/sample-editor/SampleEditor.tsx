@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+
+import { useLayout } from '../../hooks/useLayout';
+import { SPACING } from '../../theme/tokens';
+import { EditTiles } from './EditTiles';
+import { EmptySlot } from './EmptySlot';
+import { SamplePiano } from './SamplePiano';
+import { SampleProperties } from './SampleProperties';
+import type { OpenSheet } from './sheets/SampleSheetName';
+import { useCurrentSample } from './useCurrentSample';
+import { Waveform } from './waveform/Waveform';
+
+/** The least width at which the tools and the properties each fit one row. */
+const REGULAR_MIN_WIDTH = 690;
+
+type Props = {
+  /** The part of the window's width that a list beside the editor takes. */
+  sidebarWidth?: number;
+  onOpenSheet: OpenSheet;
+};
+
+/** Fills its parent with the editor of the current slot, without a header. */
+export function SampleEditor({ sidebarWidth = 0, onOpenSheet }: Props): ReactNode {
+  const { sampleNumber, sample } = useCurrentSample();
+  const { isShort } = useLayout();
+  const isCompact = useWindowDimensions().width - sidebarWidth < REGULAR_MIN_WIDTH || isShort;
+  if (sample.data.length === 0) return <EmptySlot onOpenSheet={onOpenSheet} />;
+
+  const waveform = (
+    <Waveform key={sampleNumber} sample={sample} onPressLoopHandle={() => onOpenSheet('loop')} />
+  );
+  return (
+    <View style={styles.column}>
+      <View style={styles.row}>
+        {isShort && <View style={styles.column}>{waveform}</View>}
+        <ScrollView
+          style={isShort && styles.sideTools}
+          contentContainerStyle={styles.scrollContent}
+          alwaysBounceVertical={false}
+        >
+          {!isShort && waveform}
+          <EditTiles isCompact={isCompact} onOpenSheet={onOpenSheet} />
+          <SampleProperties sample={sample} isCompact={isCompact} />
+        </ScrollView>
+      </View>
+      <SamplePiano />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1, gap: SPACING.sm },
+  row: { flex: 1, flexDirection: 'row', gap: SPACING.sm },
+  sideTools: { flexGrow: 0, width: 316 },
+  scrollContent: { flexGrow: 1, gap: SPACING.sm },
+});

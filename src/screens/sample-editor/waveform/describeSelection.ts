@@ -1,0 +1,16 @@
+import { formatCount, formatHex, formatInteger } from '../../../core/common/formatting';
+import type { FrameRange } from '../../../core/sampling/FrameRange';
+
+/** The effect `9xx` starts a note at byte `xx * 256`. */
+const SAMPLE_OFFSET_UNIT = 256;
+
+export function describeSelection(selection: FrameRange | null): string {
+  if (!selection) return 'Drag to select · Pinch to zoom';
+  const { start, end } = selection;
+  if (end > start) {
+    return `${formatInteger(start)} – ${formatInteger(end)} · ${formatCount(end - start, 'byte')}`;
+  }
+  const parameter = Math.floor(start / SAMPLE_OFFSET_UNIT);
+  const effect = parameter <= 0xff ? ` · Effect 9${formatHex(parameter, 2)}` : '';
+  return `Cursor at ${formatInteger(start)}${effect}`;
+}
