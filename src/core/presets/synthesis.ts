@@ -1,5 +1,6 @@
 import type { Sample } from '../mod-format/Module';
 import { BASE_SAMPLE_RATE } from '../mod-format/notes';
+import { normalizeFrames } from '../sampling/quantization';
 
 export const TWO_PI = 2 * Math.PI;
 
@@ -67,18 +68,9 @@ function getEvenFrameCount(seconds: number): number {
 }
 
 function renderNormalized(frameCount: number, signal: Signal): Int8Array {
-  const values = new Float32Array(frameCount);
-  let peak = 0;
-  for (let index = 0; index < frameCount; index++) {
-    const value = signal(index / BASE_SAMPLE_RATE);
-    values[index] = value;
-    if (value > peak) peak = value;
-    if (-value > peak) peak = -value;
-  }
-  const data = new Int8Array(frameCount);
-  const gain = 127 / peak;
-  for (let index = 0; index < frameCount; index++) data[index] = Math.round(values[index] * gain);
-  return data;
+  const frames = new Float32Array(frameCount);
+  for (let index = 0; index < frameCount; index++) frames[index] = signal(index / BASE_SAMPLE_RATE);
+  return normalizeFrames(frames);
 }
 
 export function renderOneShot(seconds: number, signal: Signal): SynthesizedSound {
