@@ -1,7 +1,8 @@
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { clampNumber } from '../core/common/numbers';
+import { useStableCallback } from '../hooks/useStableCallback';
 import { createStyleHook } from '../theme/createStyleHook';
 import { RADIUS, TOUCH_TARGET_SIZE } from '../theme/tokens';
 import { AppText } from './AppText';
@@ -77,14 +78,14 @@ type StepButtonProps = {
 
 function StepButton({ icon, label, disabled, onStep }: StepButtonProps): ReactNode {
   const [isHeld, setIsHeld] = useState(false);
-  const repeatStep = useEffectEvent(onStep);
+  const repeatStep = useStableCallback(onStep);
   if (disabled && isHeld) setIsHeld(false);
 
   useEffect(() => {
     if (!isHeld) return;
-    const interval = setInterval(() => repeatStep(), REPEAT_INTERVAL_MS);
+    const interval = setInterval(repeatStep, REPEAT_INTERVAL_MS);
     return () => clearInterval(interval);
-  }, [isHeld]);
+  }, [isHeld, repeatStep]);
 
   return (
     <IconButton
@@ -110,5 +111,13 @@ const useStyles = createStyleHook((palette) => ({
     borderColor: palette.border,
     backgroundColor: palette.surface,
   },
-  readout: { flexGrow: 1, flexShrink: 1, minWidth: 32, alignItems: 'center' },
+  // Extends over the buttons' padding, so that a label fits into a narrow stepper.
+  readout: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 52,
+    marginHorizontal: -10,
+    alignItems: 'center',
+    zIndex: -1,
+  },
 }));

@@ -1,5 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
+
+import { useStableCallback } from './useStableCallback';
 
 /** Calls `onFrame` on each animation frame while `isActive` and the screen is focused. */
 export function useAnimationFrames(
@@ -8,7 +10,7 @@ export function useAnimationFrames(
   minIntervalMs = 0,
 ): void {
   const isFocused = useIsFocused();
-  const handleFrame = useEffectEvent(onFrame);
+  const handleFrame = useStableCallback(onFrame);
 
   useEffect(() => {
     if (!isActive || !isFocused) return;
@@ -20,5 +22,5 @@ export function useAnimationFrames(
       handleFrame();
     });
     return () => cancelAnimationFrame(requestId);
-  }, [isActive, isFocused, minIntervalMs]);
+  }, [isActive, isFocused, minIntervalMs, handleFrame]);
 }

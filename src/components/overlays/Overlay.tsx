@@ -4,7 +4,6 @@ import {
   type ReactNode,
   useContext,
   useEffect,
-  useEffectEvent,
   useId,
   useMemo,
   useState,
@@ -12,6 +11,7 @@ import {
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../hooks/useAppStore';
+import { useStableCallback } from '../../hooks/useStableCallback';
 
 type OverlayStack = {
   /** The open overlays, topmost last. */
@@ -60,14 +60,14 @@ export function Overlay({ onDismiss, children }: Props): ReactNode {
   const id = useId();
   const { overlayIds, setOverlayIds } = useOverlayStack();
   const { system } = useServices();
-  const dismissOverlay = useEffectEvent(onDismiss);
+  const dismissOverlay = useStableCallback(onDismiss);
 
   useEffect(() => {
     setOverlayIds((ids) => [...ids, id]);
     return () => setOverlayIds((ids) => ids.filter((otherId) => otherId !== id));
   }, [id, setOverlayIds]);
 
-  useEffect(() => system.interceptBackButton(() => dismissOverlay()), [system]);
+  useEffect(() => system.interceptBackButton(dismissOverlay), [system, dismissOverlay]);
 
   return (
     <Portal name={id}>
