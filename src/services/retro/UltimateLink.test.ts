@@ -73,6 +73,15 @@ test.each(['list', 'reset'])('%s reports a stopped device as unreachable', async
   await expect(link[method]('/')).rejects.toMatchObject({ code: 'unreachable' });
 });
 
+test('calls that wait behind a timeout fail without connecting', async () => {
+  server.computer.isOffline = true;
+  const createSocket = jest.fn(createLoopbackSocket);
+  await expect(connectLink({ createSocket, timeoutMs: 20 })).rejects.toThrow('inactive');
+  createSocket.mockClear();
+  await Promise.allSettled([link.list('/'), link.list('/USB0'), link.reset()]);
+  expect(createSocket).toHaveBeenCalledTimes(1);
+});
+
 test('a refused upload or mount sends nothing', async () => {
   const oversizedBytes = new Uint8Array(MAX_UPLOAD_SIZE + 1);
   await Promise.allSettled([link.upload(DISK_PATH, oversizedBytes), link.mount('A', '/a.prg')]);

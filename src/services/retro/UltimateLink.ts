@@ -1,4 +1,5 @@
 import type { JobOptions } from '../jobs/runSlicedJob';
+import { SerialQueue } from '../jobs/SerialQueue';
 import { FtpClient } from './FtpClient';
 import type { RemoteFile } from './RemoteFile';
 import { RestClient } from './RestClient';
@@ -32,13 +33,15 @@ type Clients = { ftp: FtpClient; rest: RestClient };
 /** Uses FTP for files, and REST to play, run and mount, which the FTP server cannot do. */
 export class UltimateLink implements RetroLink {
   private clients: Clients | null = null;
-  private lastOperation: Promise<unknown> = Promise.resolve();
+  /** Overlapping connections can stop every network service of firmware 3.14. */
+  private readonly queue = new SerialQueue();
+  private timeoutCount = 0;
 
   constructor(private readonly options: Options) {}
 
   async connect(host: string, port: number, password: string | null): Promise<DeviceStatus> {
     const clients = this.createClients(host, port, password ?? '');
-    return this.enqueueOperation(async () => {
+    return this.queue.runTask(async () => {
       await this.clients?.ftp.closeSession();
       this.clients = clients;
       const greeting = await clients.ftp.openSession();
@@ -49,7 +52,7 @@ export class UltimateLink implements RetroLink {
   }
 
   disconnect(): Promise<void> {
-    return this.enqueueOperation(async () => this.clients?.ftp.closeSession());
+    return this.queue.runTask(async () => this.clients?.ftp.closeSession());
   }
 
   async list(path: string): Promise<RemoteFile[]> {
@@ -133,8 +136,7 @@ export class UltimateLink implements RetroLink {
   }
 
   private runFtpOperation<Result>(operation: (ftp: FtpClient) => Promise<Result>): Promise<Result> {
-    return this.enqueueOperation(async () => {
-      const { ftp } = this.getClients();
+    return this.runOperation(async ({ ftp }) => {
       await ftp.ensureSession();
       return operation(ftp);
     });
@@ -143,8 +145,7 @@ export class UltimateLink implements RetroLink {
   private runRestOperation<Result>(
     operation: (rest: RestClient) => Promise<Result>,
   ): Promise<Result> {
-    return this.enqueueOperation(async () => {
-      const { ftp, rest } = this.getClients();
+    return this.runOperation(async ({ ftp, rest }) => {
       try {
         return await operation(rest);
       } catch (cause) {
@@ -156,15 +157,20 @@ export class UltimateLink implements RetroLink {
     });
   }
 
-  /** Overlapping connections can stop every network service of firmware 3.14. */
-  private enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = this.lastOperation.then(operation);
-    this.lastOperation = Promise.allSettled([result]).then(() => undefined);
-    return result;
-  }
-
-  private getClients(): Clients {
-    if (!this.clients) throw new RetroError('unreachable', 'connect must be called first');
-    return this.clients;
+  /** A timeout also fails the waiting operations, which would each add a timeout of their own. */
+  private runOperation<Result>(operation: (clients: Clients) => Promise<Result>): Promise<Result> {
+    const initialTimeoutCount = this.timeoutCount;
+    return this.queue.runTask(async () => {
+      if (!this.clients) throw new RetroError('unreachable', 'connect must be called first');
+      if (this.timeoutCount > initialTimeoutCount) {
+        throw new RetroError('timeout', 'an earlier operation timed out');
+      }
+      try {
+        return await operation(this.clients);
+      } catch (error) {
+        if (hasErrorCode(error, 'timeout')) this.timeoutCount++;
+        throw error;
+      }
+    });
   }
 }

@@ -1,0 +1,141 @@
+import { formatCount } from '../../core/common/formatting';
+import { serializeModule } from '../../core/mod-format/serializeModule';
+import type { JobOptions } from '../../services/jobs/runSlicedJob';
+import {
+  arePathsEqual,
+  createRemoteName,
+  getBaseName,
+  joinPath,
+} from '../../services/retro/remotePaths';
+import { assertUploadSize } from '../../services/retro/retroRules';
+import { type ExternalFile, shareBytes } from '../../services/storage/FileExchange';
+import { describeLibraryError } from '../library/libraryMessages';
+import { loadListing } from './createDirectoryActions';
+import { reportFailure, type RetroContext, runOperation } from './RetroContext';
+import type { FileTransfer, TransferActions } from './RetroState';
+
+/** Limits a transfer of any size to about 100 renders. */
+const MIN_PROGRESS_STEP = 0.01;
+
+type UploadSource = Omit<ExternalFile, 'uri'>;
+
+export function createTransferActions(context: RetroContext): TransferActions {
+  const { store, library, showToast } = context;
+  const { retroLink, fileExchange, system } = context.services;
+  let abortController = new AbortController();
+  let onConflictResolved: ((shouldReplace: boolean) => void) | undefined;
+
+  async function runTransfer<Result>(
+    transfer: Omit<FileTransfer, 'progress'>,
+    operation: (options: JobOptions) => Promise<Result>,
+  ): Promise<Result> {
+    abortController = new AbortController();
+    const { signal } = abortController;
+    function onProgress(progress: number): void {
+      const shownProgress = store.getState().transfer?.progress ?? 0;
+      if (signal.aborted || Math.abs(progress - shownProgress) < MIN_PROGRESS_STEP) return;
+      store.setState({ transfer: { ...transfer, progress } });
+    }
+
+    const releaseScreen = system.keepScreenAwake('retro-transfer');
+    store.setState({ transfer: { ...transfer, progress: 0 } });
+    try {
+      return await operation({ signal, onProgress });
+    } finally {
+      releaseScreen();
+      // After a cancellation, `transfer` may already describe the next one.
+      if (!signal.aborted) store.setState({ transfer: null });
+    }
+  }
+
+  function confirmReplacement(path: string): Promise<boolean> {
+    store.setState({ conflictingName: getBaseName(path) });
+    return new Promise((resolve) => (onConflictResolved = resolve));
+  }
+
+  /** Checks every size before it sends anything, and stops at the first failure. */
+  async function uploadFiles(sources: readonly UploadSource[]): Promise<void> {
+    const directoryPath = store.getState().currentPath;
+    const uploadedPaths: string[] = [];
+    let source = sources[0];
+    try {
+      for (source of sources) assertUploadSize(source.size);
+      const existingPaths = (await retroLink.list(directoryPath)).map((file) => file.path);
+      for (source of sources) {
+        const path = joinPath(directoryPath, createRemoteName(source.name));
+        const usedPaths = [...existingPaths, ...uploadedPaths];
+        const hasConflict = usedPaths.some((usedPath) => arePathsEqual(usedPath, path));
+        if (hasConflict && !(await confirmReplacement(path))) continue;
+        await uploadSource(source, path);
+        uploadedPaths.push(path);
+      }
+      showUploadedToast(uploadedPaths);
+    } catch (error) {
+      reportFailure(context, `Couldn’t upload ${source.name}`, error);
+    }
+    if (uploadedPaths.length > 0) await loadListing(context, directoryPath);
+  }
+
+  function uploadSource(source: UploadSource, path: string): Promise<void> {
+    const transfer = { direction: 'upload', name: getBaseName(path), size: source.size } as const;
+    return runTransfer(transfer, async (options) =>
+      retroLink.upload(path, await source.readBytes(), options),
+    );
+  }
+
+  function showUploadedToast(paths: readonly string[]): void {
+    if (paths.length === 0) return;
+    const subject = paths.length === 1 ? getBaseName(paths[0]) : formatCount(paths.length, 'file');
+    showToast({ kind: 'success', message: `Uploaded ${subject}` });
+  }
+
+  function shareDownload(name: string, bytes: Uint8Array): Promise<void> {
+    return runOperation(context, `Couldn’t share ${name}`, () =>
+      shareBytes(fileExchange, createRemoteName(name), bytes, 'application/octet-stream'),
+    );
+  }
+
+  async function importDownload(name: string, bytes: Uint8Array): Promise<void> {
+    try {
+      const { displayName } = await library.getState().importBytes(name, bytes);
+      showToast({ kind: 'success', message: `${displayName} is in your Library` });
+    } catch (error) {
+      const action = { label: 'Share', onPress: () => void shareDownload(name, bytes) };
+      showToast({ kind: 'error', ...describeLibraryError(error), action });
+    }
+  }
+
+  return {
+    uploadPickedFiles: () =>
+      runOperation(context, 'Couldn’t open the files', async () => {
+        const files = await fileExchange.pickFiles({ allowsMultiple: true });
+        if (files.length > 0) await uploadFiles(files);
+      }),
+
+    uploadLibraryModule: ({ id, displayName }) =>
+      runOperation(context, `Couldn’t upload ${displayName}`, async () => {
+        const bytes = serializeModule(await library.getState().readModule(id));
+        const name = `${displayName}.mod`;
+        await uploadFiles([{ name, size: bytes.length, readBytes: async () => bytes }]);
+      }),
+
+    resolveConflict(shouldReplace) {
+      store.setState({ conflictingName: null });
+      onConflictResolved?.(shouldReplace);
+    },
+
+    downloadFile: ({ path, size, type }) =>
+      runOperation(context, `Couldn’t download ${getBaseName(path)}`, async () => {
+        const name = getBaseName(path);
+        const bytes = await runTransfer({ direction: 'download', name, size }, (options) =>
+          retroLink.download(path, options),
+        );
+        await (type === 'mod' ? importDownload(name, bytes) : shareDownload(name, bytes));
+      }),
+
+    cancelTransfer() {
+      abortController.abort();
+      store.setState({ transfer: null });
+    },
+  };
+}
