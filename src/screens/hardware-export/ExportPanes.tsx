@@ -1,0 +1,102 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactNode, useCallback } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import type { LibraryEntry } from '../../core/library/LibraryEntry';
+import { useActions, useAppStore } from '../../hooks/useAppStore';
+import { useLayout } from '../../hooks/useLayout';
+import { SPACING } from '../../theme/tokens';
+import { GuideCard } from './GuideCard';
+import { OptionsCard } from './OptionsCard';
+import { OscillatorCard } from './OscillatorCard';
+import { SourceCard } from './SourceCard';
+import { TransferCard } from './TransferCard';
+
+/** Loads the module of `entry` while the screen is focused, and arranges the cards. */
+export function ExportPanes({ entry }: { entry: LibraryEntry }): ReactNode {
+  const { isWide, isNarrow, isShort } = useLayout();
+  const isSynth = useAppStore('hardware', (state) => state.target === 'synth');
+  const { loadModule, leaveScreen } = useActions('hardware');
+
+  useFocusEffect(
+    useCallback(() => {
+      void loadModule(entry.id);
+      return leaveScreen;
+    }, [entry.id, loadModule, leaveScreen]),
+  );
+
+  const ExportCard = isSynth ? OscillatorCard : TransferCard;
+  const exportCard = <ExportCard moduleName={entry.displayName} />;
+  const sourceCard = <SourceCard entry={entry} />;
+
+  if (isNarrow) {
+    return (
+      <>
+        <ScrollingPane>
+          <GuideCard />
+          {sourceCard}
+        </ScrollingPane>
+        <View>{exportCard}</View>
+      </>
+    );
+  }
+  if (isShort) {
+    return (
+      <View style={[styles.row, styles.fill]}>
+        <ScrollingPane>{sourceCard}</ScrollingPane>
+        <ScrollingPane>
+          {exportCard}
+          <GuideCard />
+        </ScrollingPane>
+      </View>
+    );
+  }
+  if (isWide) {
+    return (
+      <View style={[styles.row, styles.fill]}>
+        {sourceCard}
+        <View style={styles.sidePane}>
+          <ScrollingPane>
+            <GuideCard />
+            <View>
+              <OptionsCard />
+            </View>
+            {exportCard}
+          </ScrollingPane>
+        </View>
+      </View>
+    );
+  }
+  return (
+    <>
+      <GuideCard />
+      {sourceCard}
+      <View style={styles.row}>
+        <View style={styles.fill}>
+          <OptionsCard />
+        </View>
+        <View style={styles.fill}>{exportCard}</View>
+      </View>
+    </>
+  );
+}
+
+function ScrollingPane({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <ScrollView
+      style={styles.fill}
+      contentContainerStyle={styles.paneContent}
+      showsVerticalScrollIndicator={false}
+      alwaysBounceVertical={false}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row', gap: SPACING.md },
+  sidePane: { width: 380 },
+  paneContent: { flexGrow: 1, gap: SPACING.md },
+});

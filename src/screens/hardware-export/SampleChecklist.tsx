@@ -1,0 +1,146 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Badge } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import { Divider } from '../../components/Divider';
+import { HorizontalStack } from '../../components/HorizontalStack';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { ListRow } from '../../components/ListRow';
+import { SampleThumbnail } from '../../components/SampleThumbnail';
+import { StateMessage } from '../../components/StateMessage';
+import { formatCount, formatTwoDigits } from '../../core/common/formatting';
+import { exceedsCapacity } from '../../core/logue/fitSample';
+import { getSampleLabel } from '../../core/mod-format/getSampleLabel';
+import type { Module, Sample } from '../../core/mod-format/Module';
+import { useActions, useAppStore } from '../../hooks/useAppStore';
+import { getSampleStatus, isJobActive } from '../../store/hardware/HardwareState';
+import { usePalette } from '../../theme/ThemeProvider';
+import { SPACING } from '../../theme/tokens';
+import { describeFit, describeSampleSize } from './hardwareMessages';
+import { StatusBadge } from './StatusBadge';
+import { useIsPhoneLayout } from './useIsPhoneLayout';
+
+export function listUsedSampleNumbers({ samples }: Module): number[] {
+  return samples.flatMap(({ data }, index) => (data.length > 0 ? [index + 1] : []));
+}
+
+export function SampleChecklist({ module }: { module: Module }): ReactNode {
+  const usedSampleNumbers = listUsedSampleNumbers(module);
+  const emptySlotCount = module.samples.length - usedSampleNumbers.length;
+  const selectedCount = useAppStore('hardware', (state) => state.sampleNumbers.length);
+  const isLocked = useAppStore('hardware', isJobActive);
+  const { updateOptions } = useActions('hardware');
+  const areAllSelected = selectedCount === usedSampleNumbers.length;
+
+  if (usedSampleNumbers.length === 0) {
+    return (
+      <StateMessage
+        icon="pulse"
+        title="No samples here"
+        message="Every slot of this module is empty. Record or import a sound, or choose another module."
+      />
+    );
+  }
+  return (
+    <>
+      {usedSampleNumbers.map((sampleNumber) => (
+        <SampleRow
+          key={sampleNumber}
+          sample={module.samples[sampleNumber - 1]}
+          sampleNumber={sampleNumber}
+        />
+      ))}
+      <HorizontalStack style={styles.footer}>
+        <AppText variant="caption" color="textMuted" style={styles.footerText}>
+          {emptySlotCount > 0 && `${formatCount(emptySlotCount, 'empty slot')} cannot be exported.`}
+        </AppText>
+        <Button
+          label={areAllSelected ? 'Select none' : 'Select all'}
+          disabled={isLocked}
+          onPress={() => updateOptions({ sampleNumbers: areAllSelected ? [] : usedSampleNumbers })}
+        />
+      </HorizontalStack>
+    </>
+  );
+}
+
+type RowProps = { sample: Sample; sampleNumber: number };
+
+const SampleRow = memo(function SampleRow({ sample, sampleNumber }: RowProps): ReactNode {
+  const palette = usePalette();
+  const isPhoneLayout = useIsPhoneLayout();
+  const isSynth = useAppStore('hardware', (state) => state.target === 'synth');
+  const fitMethod = useAppStore('hardware', (state) => state.fitMethod);
+  const status = useAppStore('hardware', (state) => getSampleStatus(state, sampleNumber));
+  const isLocked = useAppStore('hardware', isJobActive);
+  const slot = useAppStore('hardware', ({ sampleNumbers, firstSlot }) =>
+    sampleNumbers.includes(sampleNumber) ? firstSlot + sampleNumbers.indexOf(sampleNumber) : null,
+  );
+  const { toggleSample } = useActions('hardware');
+  const isChecked = slot !== null;
+  const isTooLong = isSynth && exceedsCapacity(sample);
+
+  return (
+    <>
+      <ListRow
+        role="checkbox"
+        aria-label={`${formatTwoDigits(sampleNumber)} ${getSampleLabel(sample)}`}
+        aria-checked={isChecked}
+        disabled={isLocked && !isChecked}
+        title={getSampleLabel(sample)}
+        subtitle={isTooLong ? describeFit(sample, fitMethod) : describeSampleSize(sample)}
+        subtitleColor={isTooLong ? 'warning' : 'textMuted'}
+        leading={
+          <Icon
+            name={isChecked ? 'checkbox' : 'square-outline'}
+            size={24}
+            color={isChecked ? 'accent' : 'textMuted'}
+          />
+        }
+        trailing={
+          <>
+            {isChecked && !isSynth && <Badge label={`Slot ${slot}`} />}
+            {status && <StatusBadge status={status} />}
+            {!(isPhoneLayout && status) && (
+              <SampleThumbnail
+                sample={sample}
+                width={isPhoneLayout ? 48 : 90}
+                height={24}
+                color={palette.textMuted}
+              />
+            )}
+          </>
+        }
+        controls={isSynth && <PreviewButton sample={sample} sampleNumber={sampleNumber} />}
+        style={!isPhoneLayout && styles.tabletRow}
+        onPress={() => toggleSample(sampleNumber)}
+      />
+      <Divider />
+    </>
+  );
+});
+
+function PreviewButton({ sample, sampleNumber }: RowProps): ReactNode {
+  const isPlaying = useAppStore(
+    'hardware',
+    (state) => state.previewedSampleNumber === sampleNumber,
+  );
+  const { previewOscillator } = useActions('hardware');
+  return (
+    <IconButton
+      icon={isPlaying ? 'stop' : 'play'}
+      label={`${isPlaying ? 'Stop' : 'Preview'} ${getSampleLabel(sample)}`}
+      variant={isPlaying ? 'tinted' : 'secondary'}
+      onPress={() => previewOscillator(isPlaying ? null : sampleNumber)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  tabletRow: { minHeight: 72 },
+  footer: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  footerText: { flex: 1 },
+});
