@@ -66,15 +66,22 @@ export class FtpClient {
   async listDirectory(path: string): Promise<RemoteFile[]> {
     // `MLSD path` would report a missing directory as an empty one.
     await this.runCommand(`CWD ${path}`);
-    let listing = '';
+    const files: RemoteFile[] = [];
+    let partialLine = '';
+    let byteCount = 0;
     await this.receiveData('MLSD', (chunk) => {
-      listing += decodeCp437(chunk);
-      if (listing.length > MAX_LISTING_SIZE) {
+      byteCount += chunk.length;
+      if (byteCount > MAX_LISTING_SIZE) {
         const message = `listing of ${path} must be at most ${MAX_LISTING_SIZE} bytes`;
         throw new RetroError('listing-too-large', message);
       }
+      // Parsing each chunk on arrival keeps a large listing from stalling playback.
+      const text = partialLine + decodeCp437(chunk);
+      const completeLength = text.lastIndexOf('\n') + 1;
+      files.push(...parseListing(text.slice(0, completeLength), path));
+      partialLine = text.slice(completeLength);
     });
-    return parseListing(listing, path);
+    return files;
   }
 
   /** Returns null when nothing exists at `path`. */
