@@ -42,7 +42,7 @@ export function LinkIndicator({ isCompact }: { isCompact: boolean }): ReactNode 
       {isSheetOpen && (
         <Sheet
           title="Link"
-          subtitle="With peers, you share one tempo and Play waits for the next bar"
+          subtitle="With peers, Play waits for the next bar"
           contentLayout="rows"
           onClose={() => setIsSheetOpen(false)}
         >

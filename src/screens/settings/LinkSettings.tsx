@@ -76,7 +76,7 @@ function DeniedNotice(): ReactNode {
         subtitle={`Link finds other apps over your network. Allow ${permissionName} for Rowtone in the system settings.`}
       />
       <Button
-        label="Open Settings"
+        label="Open settings"
         variant="primary"
         onPress={() => system.openSystemSettings()}
         style={styles.noticeAction}

@@ -26,7 +26,7 @@ export class LinkConnection implements PeerContext {
   peerCount = 0;
 
   private readonly announcer = new Announcer(this);
-  private readonly election = new SessionElection(this);
+  private readonly election = new SessionElection(this, () => this.publishChanges());
   private readonly scanInterval = new Interval(SCAN_INTERVAL_MS);
   private readonly onUpdate: () => void;
   private readonly stopTimer: Unsubscribe;
@@ -100,7 +100,6 @@ export class LinkConnection implements PeerContext {
         break;
       case 'pong':
         this.election.handlePong(message, receiveTimeMs);
-        this.publishChanges();
         break;
       default:
         this.audio?.handleMessage(message, source, receiveTimeMs);

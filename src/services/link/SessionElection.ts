@@ -8,12 +8,12 @@ import {
 import type { Route } from './GatewaySet';
 import type { PeerContext } from './PeerContext';
 
-const SAMPLE_COUNT = 50;
-const FASTEST_SAMPLE_COUNT = 15;
+const SAMPLE_COUNT = 40;
+const FASTEST_SAMPLE_COUNT = 20;
 const PONG_TIMEOUT_MS = 50;
 const MAX_CONSECUTIVE_TIMEOUTS = 5;
-/** Clocks that differ by 100 ppm drift 0.4 ms apart in this time. */
-const REMEASUREMENT_INTERVAL_MS = 4000;
+/** Clocks that differ by 100 ppm drift 0.3 ms apart in this time. */
+const REMEASUREMENT_INTERVAL_MS = 3000;
 
 type ClockSample = { offsetUs: number; roundTripUs: number };
 
@@ -31,9 +31,11 @@ export class SessionElection {
   private readonly youngerSessions = new Map<LinkId, LinkId>();
   private readonly remeasurementInterval = new Interval(REMEASUREMENT_INTERVAL_MS);
   private readonly context: PeerContext;
+  private readonly onJoin: () => void;
 
-  constructor(context: PeerContext) {
+  constructor(context: PeerContext, onJoin: () => void) {
     this.context = context;
+    this.onJoin = onJoin;
   }
 
   /** Measures another session, unless it is known to be younger. */
@@ -108,18 +110,17 @@ export class SessionElection {
       if (timelines.length === 0) return;
       timelines.sort((first, second) => second.originMicrobeats - first.originMicrobeats);
       node.joinSession(sessionId, clockOffsetUs, timelines[0], host.getTimeMs());
+      this.onJoin();
     } else {
       this.youngerSessions.set(sessionId, node.sessionId);
     }
   }
 }
 
-/** Takes the median of the fastest round trips, which have the least room for asymmetry. */
+/** Averages the fastest round trips, which have the least room for asymmetry. */
 function estimateClockOffsetUs(samples: readonly ClockSample[]): number {
-  const offsetsUs = [...samples]
+  const fastestSamples = [...samples]
     .sort((first, second) => first.roundTripUs - second.roundTripUs)
-    .slice(0, FASTEST_SAMPLE_COUNT)
-    .map((sample) => sample.offsetUs)
-    .sort((first, second) => first - second);
-  return offsetsUs[Math.floor(offsetsUs.length / 2)];
+    .slice(0, FASTEST_SAMPLE_COUNT);
+  return fastestSamples.reduce((sum, sample) => sum + sample.offsetUs, 0) / fastestSamples.length;
 }

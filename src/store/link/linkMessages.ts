@@ -11,7 +11,7 @@ const STATUS_MESSAGES: Record<Exclude<LinkStatus, 'on'>, string> = {
 
 const NO_PEERS_MESSAGES: Record<Connectivity, string> = {
   none: 'Can’t reach the network. Check Wi-Fi',
-  loopback: 'No Wi-Fi. Looking for apps on this device',
+  loopback: 'No Wi-Fi: apps on this device only',
   network: 'Looking for peers on this network',
 };
 
