@@ -57,8 +57,11 @@ async function seedCloudLibrary(services: PreviewServices): Promise<ModuleReposi
   await storeSettings(services, { cloudSync: true });
   await repository.cloudLinks.setDirectory(FAKE_CLOUD_DIRECTORY);
   await repository.scanner.scanDevice();
-  for (const name of CLOUD_MODULE_NAMES) {
-    await repository.cloudSync.moveToCloud(getDemoModuleId(name), FAKE_CLOUD_DIRECTORY.uri, name);
+  for (const { id, displayName, modifiedAtMs } of repository.scanner.getEntries()) {
+    if (!CLOUD_MODULE_NAMES.includes(displayName)) continue;
+    await repository.cloudSync.moveToCloud(id, FAKE_CLOUD_DIRECTORY.uri, displayName);
+    const file = { content: await repository.readModule(id), modifiedAtMs };
+    await services.fileStorage.setFile(`${FAKE_CLOUD_DIRECTORY.uri}/${displayName}.mod`, file);
   }
   return repository;
 }

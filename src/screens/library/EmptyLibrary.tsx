@@ -23,7 +23,7 @@ export function EmptyLibrary({ onNew }: { onNew: () => void }): ReactNode {
     <StateMessage
       icon="musical-notes-outline"
       title="No modules yet"
-      message="Start a new tune, or bring in a .mod file you already have."
+      message="Start a new tune, bring in a .mod file you already have, or hear what Rowtone can do."
     >
       <View style={styles.actions}>
         <HorizontalStack>

@@ -63,6 +63,7 @@ export function LibraryToolbar({ options, onChange }: Props): ReactNode {
         label={sortLabel ?? sheetTitle}
         aria-label={sheetTitle}
         aria-valuetext={sortLabel}
+        variant={isNarrow && options.location !== 'all' ? 'tinted' : 'secondary'}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (

@@ -7,7 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { ModuleCover } from '../../components/ModuleCover';
 import { Touchable } from '../../components/Touchable';
 import { formatDuration } from '../../core/common/formatting';
-import type { LibraryEntry } from '../../core/library/LibraryEntry';
+import type { ModuleSummary } from '../../core/library/LibraryEntry';
 import { useAnimationFrames } from '../../hooks/useAnimationFrames';
 import { useActions, useAppStore } from '../../hooks/useAppStore';
 import { useLayout } from '../../hooks/useLayout';
@@ -23,53 +23,61 @@ export function NowPlaying({ placement }: { placement: 'rail' | 'bar' }): ReactN
   const entry = useAppStore('library', ({ entries }) => entries.find(({ id }) => id === moduleId));
   const { openModule } = useActions('library');
   const showEditorWhen = useEditorNavigation();
-  if (!entry) return null;
+  if (!moduleId) return null;
 
+  // A cloud module can leave the Library while it plays, and must still be stoppable.
   const Player = placement === 'rail' ? RailPlayer : BarPlayer;
   return (
-    <Player key={entry.id} entry={entry} onOpen={() => showEditorWhen(openModule(entry.id))} />
+    <Player
+      key={moduleId}
+      moduleId={moduleId}
+      name={entry?.displayName ?? 'Cloud module'}
+      summary={entry?.summary ?? null}
+      onOpen={() => showEditorWhen(openModule(moduleId))}
+    />
   );
 }
 
-type PlayerProps = { entry: LibraryEntry; onOpen: () => void };
+type PlayerProps = {
+  moduleId: string;
+  name: string;
+  summary: ModuleSummary | null;
+  onOpen: () => void;
+};
 
-function RailPlayer({ entry, onOpen }: PlayerProps): ReactNode {
+function RailPlayer({ moduleId, name, summary, onOpen }: PlayerProps): ReactNode {
   const { isShort } = useLayout();
   return (
     <View style={styles.rail}>
       {!isShort && (
-        <Touchable
-          aria-label={`Now playing: ${entry.displayName}`}
-          style={styles.railCover}
-          onPress={onOpen}
-        >
-          <ModuleCover cover={entry.summary?.cover} size={64} />
+        <Touchable aria-label={`Now playing: ${name}`} style={styles.railCover} onPress={onOpen}>
+          <ModuleCover cover={summary?.cover} size={64} />
         </Touchable>
       )}
-      <PlayerControls moduleId={entry.id} />
+      <PlayerControls moduleId={moduleId} />
     </View>
   );
 }
 
-function BarPlayer({ entry, onOpen }: PlayerProps): ReactNode {
+function BarPlayer({ moduleId, name, summary, onOpen }: PlayerProps): ReactNode {
   const { getAudiblePosition } = useActions('playback');
   const getElapsedSeconds = (): number => Math.floor(getAudiblePosition()?.elapsedSeconds ?? 0);
   const [elapsedSeconds, setElapsedSeconds] = useState(getElapsedSeconds);
   useAnimationFrames(
-    useIsModulePlaying(entry.id),
+    useIsModulePlaying(moduleId),
     () => setElapsedSeconds(getElapsedSeconds()),
     ELAPSED_TIME_INTERVAL_MS,
   );
 
-  const durationSeconds = entry.summary?.durationSeconds ?? 0;
+  const durationSeconds = summary?.durationSeconds ?? 0;
   return (
     <Card>
       <ListRow
-        title={entry.displayName}
+        title={name}
         subtitle={`${formatDuration(elapsedSeconds)} of ${formatDuration(durationSeconds)}`}
-        aria-label={`Now playing: ${entry.displayName}`}
-        leading={<ModuleCover cover={entry.summary?.cover} size={44} />}
-        controls={<PlayerControls moduleId={entry.id} />}
+        aria-label={`Now playing: ${name}`}
+        leading={<ModuleCover cover={summary?.cover} size={44} />}
+        controls={<PlayerControls moduleId={moduleId} />}
         onPress={onOpen}
       />
     </Card>

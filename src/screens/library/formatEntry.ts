@@ -1,5 +1,5 @@
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { format } from 'date-fns/format';
-import { isThisYear } from 'date-fns/isThisYear';
 import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
 
@@ -10,11 +10,14 @@ import {
   UNSUPPORTED_MODULE_MESSAGE,
 } from '../../store/library/libraryMessages';
 
+const RECENT_MONTH_COUNT = 6;
+
 /** Gives `Today`, `Yesterday`, `5 Jan` or `28 Dec 2025`. */
 export function formatDay(timeMs: number): string {
   if (isToday(timeMs)) return 'Today';
   if (isYesterday(timeMs)) return 'Yesterday';
-  return format(timeMs, isThisYear(timeMs) ? 'd MMM' : 'd MMM yyyy');
+  const isRecent = differenceInCalendarMonths(Date.now(), timeMs) <= RECENT_MONTH_COUNT;
+  return format(timeMs, isRecent ? 'd MMM' : 'd MMM yyyy');
 }
 
 /** Returns the reason why the module cannot be opened, if there is one. */

@@ -1,4 +1,4 @@
-import { areArraysEqual } from '../../core/common/arrays';
+import { areBytesEqual } from '../../core/library/areBytesEqual';
 import { SerialQueue } from '../jobs/SerialQueue';
 import type { FileInfo, FileStorage } from './FileStorage';
 
@@ -58,7 +58,7 @@ export class AtomicFileStorage {
   /** Keeps a file that was rewritten after the caller read `expectedBytes` from it. */
   deleteFileIfEqual(path: string, expectedBytes: Uint8Array): Promise<void> {
     return this.accessFile(path, async (exists) => {
-      if (exists && areArraysEqual(await this.storage.readBytes(path), expectedBytes)) {
+      if (exists && areBytesEqual(await this.storage.readBytes(path), expectedBytes)) {
         await this.storage.deleteFile(path);
       }
     });

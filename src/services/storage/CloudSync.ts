@@ -1,6 +1,6 @@
 import { buf as computeChecksum } from 'crc-32';
 
-import { areArraysEqual } from '../../core/common/arrays';
+import { areBytesEqual } from '../../core/library/areBytesEqual';
 import { getFileStem } from '../../core/library/LibraryEntry';
 import { SerialQueue } from '../jobs/SerialQueue';
 import type { AtomicFileStorage } from './AtomicFileStorage';
@@ -117,7 +117,7 @@ export class CloudSync {
       return 'deleted-elsewhere';
     }
     const cloudBytes = await this.downloadFile(link);
-    if (!areArraysEqual(cloudBytes, bytes)) {
+    if (!areBytesEqual(cloudBytes, bytes)) {
       if (!(await this.claimCloudContent(link, cloudBytes))) {
         await this.unlinkModule(link.moduleId);
         return 'changed-elsewhere';
@@ -133,7 +133,7 @@ export class CloudSync {
     if (computeChecksum(cloudBytes) === link.baseChecksum) return true;
     const journalBytes = await this.files.readBytes(getUploadJournalPath(link.moduleId));
     if (!journalBytes) return false;
-    if (!areArraysEqual(journalBytes.subarray(0, cloudBytes.length), cloudBytes)) return false;
+    if (!areBytesEqual(journalBytes.subarray(0, cloudBytes.length), cloudBytes)) return false;
     await this.setBaseContent(link, cloudBytes);
     return true;
   }
@@ -174,7 +174,7 @@ export class CloudSync {
 }
 
 function assertCopyIsEqual(copy: Uint8Array | null, expected: Uint8Array, name: string): void {
-  if (copy && areArraysEqual(copy, expected)) return;
+  if (copy && areBytesEqual(copy, expected)) return;
   const message = `${name} differs from the ${expected.length} bytes that were written`;
   throw new StorageError('verification-failed', message);
 }

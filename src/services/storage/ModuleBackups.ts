@@ -1,4 +1,4 @@
-import { areArraysEqual } from '../../core/common/arrays';
+import { areBytesEqual } from '../../core/library/areBytesEqual';
 import type { AtomicFileStorage } from './AtomicFileStorage';
 import { StorageError } from './StorageError';
 import { getBackupDirectory, MODULE_SUFFIX } from './storageLayout';
@@ -42,7 +42,7 @@ export class ModuleBackups {
     const backupNumbers = (await this.listBackups(moduleId)).map((backup) => backup.backupNumber);
     const newestNumber = backupNumbers[0] ?? ORIGINAL_BACKUP_NUMBER;
     const newestBytes = await this.files.readBytes(getBackupPath(moduleId, newestNumber));
-    if (newestBytes && areArraysEqual(newestBytes, bytes)) return newestNumber;
+    if (newestBytes && areBytesEqual(newestBytes, bytes)) return newestNumber;
 
     await this.files.writeFile(getBackupPath(moduleId, newestNumber + 1), bytes);
     for (const backupNumber of backupNumbers.slice(MAX_BACKUP_COUNT - 1)) {

@@ -62,7 +62,11 @@ export class ModuleRepository {
 
     const link = await this.cloudLinks.findActiveLink(moduleId);
     if (!link) throw new StorageError('read-failed', `moduleId ${moduleId} has no file`);
-    const cloudBytes = await this.cloudSync.downloadFile(link);
+    const cloudBytes = await this.cloudSync.downloadFile(link).catch((error: unknown) => {
+      // Makes the next scan read the file too, and so show that it is unavailable.
+      this.scanner.invalidateSummary(moduleId);
+      throw error;
+    });
     if (isForEditing) await this.cloudSync.setBaseContent(link, cloudBytes);
     return cloudBytes;
   }

@@ -1,8 +1,12 @@
+import debounce from 'lodash.debounce';
+
 import { SerialQueue } from '../../services/jobs/SerialQueue';
 import type { UploadOutcome } from '../../services/storage/CloudSync';
 import type { ModuleRepository } from '../../services/storage/ModuleRepository';
 import type { ToastStore } from '../toast/createToastStore';
 import type { LibraryDataStore } from './LibraryContext';
+
+const UPLOAD_RETRY_DELAY_MS = 30_000;
 
 const CONFLICT_DESCRIPTIONS = {
   'changed-elsewhere': {
@@ -19,6 +23,7 @@ const CONFLICT_DESCRIPTIONS = {
 export class LibraryRefresher {
   private readonly deviceQueue = new SerialQueue();
   private readonly cloudQueue = new SerialQueue();
+  private readonly scheduleRetry = debounce(() => this.refreshLibrary(), UPLOAD_RETRY_DELAY_MS);
 
   constructor(
     private readonly repository: ModuleRepository,
@@ -56,10 +61,11 @@ export class LibraryRefresher {
     });
   }
 
-  /** After a failure the entry stays `pending`, which its row shows, and each refresh retries. */
+  /** After a failure the entry stays `pending`, which its row shows, until a refresh succeeds. */
   async uploadEdits(moduleId: string): Promise<void> {
     const outcome = await this.repository.cloudSync.uploadEdits(moduleId).catch(() => null);
-    if (outcome && outcome !== 'synced') this.reportConflict(moduleId, outcome);
+    if (outcome === null) void this.scheduleRetry();
+    else if (outcome !== 'synced') this.reportConflict(moduleId, outcome);
   }
 
   reportConflict(moduleId: string, outcome: Exclude<UploadOutcome, 'synced'>): void {

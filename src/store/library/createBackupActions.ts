@@ -7,12 +7,19 @@ import { loadModuleForEditing } from './loadModuleForEditing';
 export function createBackupActions(context: LibraryContext): BackupActions {
   const { repository, document, playback, toast, refresher } = context;
 
+  /** Does not parse a stored file, so that a damaged one can be replaced. */
+  async function readCurrentBytes(moduleId: string): Promise<Uint8Array> {
+    return moduleId === document.getState().moduleId
+      ? serializeModule(await loadModuleForEditing(context, moduleId))
+      : repository.readModule(moduleId, { isForEditing: true });
+  }
+
   function restoreBackup(moduleId: string, backupNumber: number): Promise<void> {
     return runModuleAction(context, { moduleId, failureMessage: 'Could not restore' }, async () => {
       const bytes = await repository.backups.readBackup(moduleId, backupNumber);
       const restoredModule = parseModule(bytes);
       // The replaced version, with any unsaved edits, is kept even while backups are off.
-      const replacedBytes = serializeModule(await loadModuleForEditing(context, moduleId));
+      const replacedBytes = await readCurrentBytes(moduleId);
       const replacedNumber = await repository.backups.addBackup(moduleId, replacedBytes);
       await repository.writeModule(moduleId, bytes);
 

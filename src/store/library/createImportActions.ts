@@ -1,4 +1,4 @@
-import { areArraysEqual } from '../../core/common/arrays';
+import { areBytesEqual } from '../../core/library/areBytesEqual';
 import type { LibraryEntry } from '../../core/library/LibraryEntry';
 import { parseModule } from '../../core/mod-format/parseModule';
 import { SerialQueue } from '../../services/jobs/SerialQueue';
@@ -31,7 +31,7 @@ export function createImportActions(
   async function findOrAddModule(fileName: string, bytes: Uint8Array): Promise<string> {
     for (const { id, size, cloudStatus } of library.getState().entries) {
       if (size !== bytes.length || cloudStatus) continue;
-      if (areArraysEqual(await repository.readModule(id), bytes)) return id;
+      if (areBytesEqual(await repository.readModule(id), bytes)) return id;
     }
     return addModule(fileName, bytes);
   }

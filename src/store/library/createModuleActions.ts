@@ -50,12 +50,12 @@ export function createModuleActions(context: LibraryContext): ModuleActions {
     renameModule: (moduleId, requestedName) =>
       runModuleAction(context, { moduleId, failureMessage: 'Could not rename' }, async () => {
         const name = normalizeName(requestedName, MAX_MODULE_NAME_LENGTH);
-        const renamedModule = { ...(await loadModuleForEditing(context, moduleId)), name };
+        const module = await loadModuleForEditing(context, moduleId);
         if (isOpen(moduleId)) {
-          document.getState().commitSong(renamedModule);
+          document.getState().commitSong({ ...document.getState().module, name });
           if (!(await autosave.getState().saveNow())) return;
         } else {
-          await repository.writeModule(moduleId, serializeModule(renamedModule));
+          await repository.writeModule(moduleId, serializeModule({ ...module, name }));
         }
         const hasReplacedCharacters = name.includes('?') && !requestedName.includes('?');
         showToast({

@@ -1,4 +1,4 @@
-import { areArraysEqual } from '../../core/common/arrays';
+import { areBytesEqual } from '../../core/library/areBytesEqual';
 import type { Module } from '../../core/mod-format/Module';
 import { parseModule } from '../../core/mod-format/parseModule';
 import { serializeModule } from '../../core/mod-format/serializeModule';
@@ -30,7 +30,7 @@ async function hasChangedElsewhere(context: LibraryContext, moduleId: string): P
   const openBytes = serializeModule(document.getState().module);
   try {
     const storedModule = parseModule(await repository.readModule(moduleId));
-    return !areArraysEqual(serializeModule(storedModule), openBytes);
+    return !areBytesEqual(serializeModule(storedModule), openBytes);
   } catch {
     // The open document stays usable offline; the next upload detects any conflict.
     return false;

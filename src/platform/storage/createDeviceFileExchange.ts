@@ -1,0 +1,41 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { addEventListener, getInitialURL } from 'expo-linking';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+
+import type { FileExchange } from '../../services/storage/FileExchange';
+import { convertErrors } from './convertErrors';
+import { createExternalFile, resolveIncomingUrl } from './incomingFiles';
+import { createTemporaryFile } from './temporaryFiles';
+
+export function createDeviceFileExchange(): FileExchange {
+  let hasReadInitialUrl = false;
+
+  return {
+    createTemporaryFile,
+
+    pickFiles: ({ allowsMultiple }) =>
+      convertErrors('picker-failed', 'files', async () => {
+        // The copy would read each file before its size could be checked.
+        const options = { multiple: allowsMultiple, copyToCacheDirectory: false };
+        const { assets } = await getDocumentAsync(options);
+        return (assets ?? []).map(({ uri, name, size }) => createExternalFile(uri, name, size));
+      }),
+
+    shareFile: (uri, mimeType) =>
+      convertErrors('share-failed', uri, () => shareAsync(uri, { mimeType })),
+
+    addIncomingFilesListener(listener) {
+      async function handleUrl(url: string | null): Promise<void> {
+        const files = url ? await resolveIncomingUrl(url) : [];
+        if (files.length > 0) listener(files);
+      }
+
+      // Android can start a new activity, with a new launch intent, in a running process.
+      if (!hasReadInitialUrl || Platform.OS === 'android') void getInitialURL().then(handleUrl);
+      hasReadInitialUrl = true;
+      const subscription = addEventListener('url', ({ url }) => void handleUrl(url));
+      return () => subscription.remove();
+    },
+  };
+}
