@@ -88,6 +88,11 @@ describe('Tune to C', () => {
     expect(completeJob(tuneSample(buildSample({ data: normalizeFrames(frames) })))).toBeNull();
   });
 
+  test('a minor chord is left alone', () => {
+    const harmonics = createRange(15).map((index) => Number([10, 12, 15].includes(index + 1)));
+    expect(completeJob(tuneSample(buildToneSample({ frequencyHz: 52.325, harmonics })))).toBeNull();
+  });
+
   test('silence is left alone', () => {
     expect(completeJob(tuneSample(buildSample({ data: new Int8Array(4000) })))).toBeNull();
   });

@@ -42,7 +42,11 @@ export function SampleEditor({ sidebarWidth = 0, onOpenSheet }: Props): ReactNod
         >
           {!isShort && waveform}
           <EditTiles isCompact={isCompact} onOpenSheet={onOpenSheet} />
-          <SampleProperties sample={sample} isCompact={isCompact} />
+          <SampleProperties
+            key={`properties-${sampleNumber}`}
+            sample={sample}
+            isCompact={isCompact}
+          />
         </ScrollView>
       </View>
       <SamplePiano />

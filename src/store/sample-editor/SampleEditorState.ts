@@ -17,6 +17,7 @@ export type SampleEditorValues = {
 export type DataActions = {
   /** The offsets can be in either order, fractional or out of range. */
   setSelection(anchorOffset: number, focusOffset: number): void;
+  clearSelection(): void;
   cutSelection(): void;
   copySelection(): void;
   /** Replaces the selection, inserts at the cursor or, without either, appends. */

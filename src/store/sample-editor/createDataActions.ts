@@ -68,6 +68,7 @@ export function createDataActions(context: SampleEditorContext, tasks: TaskRunne
       const end = snapOffset(context, Math.max(anchorOffset, focusOffset));
       set({ selection: { start, end } });
     },
+    clearSelection: () => set({ selection: null }),
     cutSelection() {
       const range = getEditRange(context);
       const clipboard = copyEditRange();

@@ -18,6 +18,8 @@ const MAX_PERIODIC_DIFFERENCE = 0.2;
 /** The period is the shortest lag that matches almost as well as the best one. */
 const DIFFERENCE_TOLERANCE = 0.05;
 const MAX_DEVIATION_CENTS = 60;
+const LOW_HARMONIC_NUMBERS = [1, 2, 3, 4];
+const MIN_LOW_HARMONIC_ENERGY_RATIO = 0.02;
 
 type Minimum = { lag: number; difference: number };
 
@@ -54,7 +56,8 @@ function findMajorityPitch(frequencies: number[]): number | null {
 }
 
 function* detectPeriod(segment: Float32Array): Job<number | null> {
-  const minima = findMinima(yield* computeDifferences(smoothFrames(segment)));
+  const frames = smoothFrames(segment);
+  const minima = findMinima(yield* computeDifferences(frames));
   const bestDifference = Math.min(...minima.map(({ difference }) => difference));
   if (bestDifference > MAX_PERIODIC_DIFFERENCE) return null;
   const matches = minima.filter(
@@ -66,7 +69,30 @@ function* detectPeriod(segment: Float32Array): Job<number | null> {
     const periodCount = Math.round(lag / period);
     if (Math.abs(lag - periodCount * period) < 1) period = lag / periodCount;
   }
-  return period;
+  return hasLowHarmonics(frames, period) ? period : null;
+}
+
+/** A minor chord repeats at a low frequency that none of its notes has, and that is not heard. */
+function hasLowHarmonics(frames: Float32Array, period: number): boolean {
+  const cycles = frames.subarray(0, Math.round(Math.floor(frames.length / period) * period));
+  const totalEnergy = cycles.reduce((sum, level) => sum + level * level, 0);
+  return LOW_HARMONIC_NUMBERS.some(
+    (number) =>
+      getEnergyAtPeriod(cycles, period / number) >= totalEnergy * MIN_LOW_HARMONIC_ENERGY_RATIO,
+  );
+}
+
+/** Goertzel's algorithm. */
+function getEnergyAtPeriod(frames: Float32Array, period: number): number {
+  const coefficient = 2 * Math.cos((2 * Math.PI) / period);
+  let current = 0;
+  let previous = 0;
+  for (const level of frames) {
+    const next = level + coefficient * current - previous;
+    previous = current;
+    current = next;
+  }
+  return (2 * (current ** 2 + previous ** 2 - coefficient * current * previous)) / frames.length;
 }
 
 /** A binomial low-pass. High harmonics would hide a minimum that lies between two lags. */

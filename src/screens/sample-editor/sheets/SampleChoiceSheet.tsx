@@ -65,6 +65,7 @@ export function SampleChoiceSheet({ title, groups, children, onClose }: Props): 
             label={`${isAudible ? 'Stop' : 'Preview'} ${label}`}
             variant={isAudible ? 'primary' : 'secondary'}
             onPress={isAudible ? stopPreview : () => previewSample(sample)}
+            style={styles.previewButton}
           />
         }
         onPress={() => selectSample(sample)}
@@ -93,5 +94,6 @@ export function SampleChoiceSheet({ title, groups, children, onClose }: Props): 
 }
 
 const styles = StyleSheet.create({
+  previewButton: { marginRight: SPACING.sm },
   groupTitle: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
 });

@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 import { useAnimationFrames } from '../../../hooks/useAnimationFrames';
 import { useActions } from '../../../hooks/useAppStore';
 import { createStyleHook } from '../../../theme/createStyleHook';
-import { clampToVisibleRange, convertOffsetToX, type Viewport } from './viewport';
+import { convertOffsetToX, type Viewport } from './viewport';
 
 const HIDDEN_X = -10;
 
@@ -17,8 +17,7 @@ export function Playhead({ viewport }: { viewport: Viewport }): ReactNode {
 
   useAnimationFrames(true, () => {
     const offset = getPreviewPlayhead();
-    const isVisible = offset !== null && offset === clampToVisibleRange(viewport, offset);
-    x.set(isVisible ? convertOffsetToX(viewport, offset) : HIDDEN_X);
+    x.set(offset === null ? HIDDEN_X : convertOffsetToX(viewport, offset));
   });
 
   return <Animated.View testID="playhead" style={[styles.playhead, position]} />;

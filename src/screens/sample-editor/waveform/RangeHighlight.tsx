@@ -1,20 +1,20 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { clampNumber } from '../../../core/common/numbers';
 import type { FrameRange } from '../../../core/sampling/FrameRange';
 import { applyOpacity } from '../../../theme/palettes';
-import { clampToVisibleRange, convertOffsetToX, type Viewport } from './viewport';
+import { convertOffsetToX, type Viewport } from './viewport';
 
 const FILL_OPACITY = 0.14;
 
 type Props = { range: FrameRange; viewport: Viewport; color: string; edgeWidth: number };
 
-/** Tints the visible part of `range` and draws a line at each visible edge. */
+/** Tints `range` and draws a line at each edge. The parent must clip its children. */
 export function RangeHighlight({ range, viewport, color, edgeWidth }: Props): ReactNode {
-  const start = clampToVisibleRange(viewport, range.start);
-  const end = clampToVisibleRange(viewport, range.end);
-  const left = convertOffsetToX(viewport, start);
-  const right = convertOffsetToX(viewport, end);
+  const [left, right] = [range.start, range.end].map((offset) =>
+    clampNumber(convertOffsetToX(viewport, offset), -edgeWidth, viewport.width + edgeWidth),
+  );
   const edgeStyle = { width: edgeWidth, marginLeft: -edgeWidth / 2, backgroundColor: color };
   return (
     <>
@@ -24,8 +24,8 @@ export function RangeHighlight({ range, viewport, color, edgeWidth }: Props): Re
           { left, width: right - left, backgroundColor: applyOpacity(color, FILL_OPACITY) },
         ]}
       />
-      {start === range.start && <View style={[styles.band, edgeStyle, { left }]} />}
-      {end === range.end && <View style={[styles.band, edgeStyle, { left: right }]} />}
+      <View style={[styles.band, edgeStyle, { left }]} />
+      <View style={[styles.band, edgeStyle, { left: right }]} />
     </>
   );
 }

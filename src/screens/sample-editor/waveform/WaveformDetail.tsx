@@ -10,6 +10,7 @@ import { getLoop, LOOP_EDGES } from '../../../core/sampling/sampleLoop';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useElementSize } from '../../../hooks/useElementSize';
 import { createStyleHook } from '../../../theme/createStyleHook';
+import { applyOpacity } from '../../../theme/palettes';
 import { usePalette } from '../../../theme/ThemeProvider';
 import { RADIUS, SPACING } from '../../../theme/tokens';
 import { describeSelection } from './describeSelection';
@@ -59,6 +60,7 @@ export function WaveformDetail({
           {loop && (
             <RangeHighlight range={loop} viewport={viewport} color={palette.accent} edgeWidth={2} />
           )}
+          <View style={styles.zeroLine} />
           {width > 0 && (
             <WaveformPlot
               data={sample.data}
@@ -100,6 +102,13 @@ export function WaveformDetail({
 
 const useStyles = createStyleHook((palette) => ({
   card: { flexGrow: 1, minHeight: 132 },
+  zeroLine: {
+    position: 'absolute',
+    top: '50%',
+    width: '100%',
+    height: 1,
+    backgroundColor: applyOpacity(palette.text, 0.12),
+  },
   caption: {
     position: 'absolute',
     bottom: SPACING.xs,

@@ -1,13 +1,15 @@
-import { Canvas, Path } from '@shopify/react-native-skia';
+import { Canvas, Group, Path } from '@shopify/react-native-skia';
 import debounce from 'lodash.debounce';
 import { memo, type ReactNode, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type FrameRange, getRangeLength } from '../../../core/sampling/FrameRange';
+import { applyOpacity } from '../../../theme/palettes';
 import { createWaveformPath } from './createWaveformPath';
 import { convertOffsetToX, fitRange, PLOT_INSET, type Viewport } from './viewport';
 
 const REDRAW_INTERVAL_MS = 50;
+const STEM_OPACITY = 0.35;
 
 type Props = { data: Int8Array; viewport: Viewport; height: number; color: string };
 
@@ -31,7 +33,7 @@ export const WaveformPlot = memo(function WaveformPlot({
 }: Props): ReactNode {
   const { visibleRange, width } = viewport;
   const { start, end } = fitRange(useDrawnRange(visibleRange), data.length);
-  const { path, strokeWidth } = useMemo(
+  const { path, stemPath, strokeWidth } = useMemo(
     () => createWaveformPath(data, { visibleRange: { start, end }, width }, height),
     [data, start, end, width, height],
   );
@@ -44,15 +46,19 @@ export const WaveformPlot = memo(function WaveformPlot({
   return (
     <View style={styles.plot}>
       <Canvas style={{ width, height }}>
-        <Path
-          path={path}
+        <Group
           transform={transform}
           color={color}
           style="stroke"
           strokeWidth={strokeWidth}
           strokeCap="round"
           strokeJoin="round"
-        />
+        >
+          {stemPath !== undefined && (
+            <Path path={stemPath} color={applyOpacity(color, STEM_OPACITY)} />
+          )}
+          <Path path={path} />
+        </Group>
       </Canvas>
     </View>
   );

@@ -29,20 +29,25 @@ export function useWaveformGesture(
   selection: FrameRange | null,
   onVisibleRangeChange: (visibleRange: FrameRange) => void,
 ): ComposedGesture {
-  const { setSelection } = useActions('sampleEditor');
-  const anchorOffset = useRef(0);
-  const pinchStart = useRef({ focalOffset: 0, visibleLength: 0 });
+  const { setSelection, clearSelection } = useActions('sampleEditor');
+  const touchStart = useRef({ anchorOffset: 0, selection });
+  /** Null until the current touch becomes a pinch, which then suppresses the tap and the pan. */
+  const pinchStart = useRef<{ focalOffset: number; visibleLength: number } | null>(null);
 
   const tap = createTap('waveform-tap', (x) => {
     const offset = convertXToOffset(viewport, x);
-    setSelection(offset, offset);
+    if (!pinchStart.current) setSelection(offset, offset);
   });
 
   const pan = createHorizontalPan('waveform-pan')
     .onBegin(({ x }) => {
-      anchorOffset.current = findAnchorOffset(viewport, selection, x);
+      touchStart.current = { anchorOffset: findAnchorOffset(viewport, selection, x), selection };
+      pinchStart.current = null;
     })
-    .onUpdate(({ x }) => setSelection(anchorOffset.current, convertXToOffset(viewport, x)));
+    .onUpdate(({ x }) => {
+      if (pinchStart.current) return;
+      setSelection(touchStart.current.anchorOffset, convertXToOffset(viewport, x));
+    });
 
   const pinch = Gesture.Pinch()
     .runOnJS(true)
@@ -51,14 +56,19 @@ export function useWaveformGesture(
         focalOffset: convertXToOffset(viewport, focalX),
         visibleLength: getRangeLength(viewport.visibleRange),
       };
+      // The first finger often starts a selection before the second one lands.
+      const previousSelection = touchStart.current.selection;
+      if (previousSelection === selection) return;
+      if (previousSelection) setSelection(previousSelection.start, previousSelection.end);
+      else clearSelection();
     })
     .onUpdate(({ focalX, scale, numberOfPointers }) => {
       // The focal point jumps to the remaining finger when the other one lifts.
-      if (numberOfPointers < 2) return;
+      if (!pinchStart.current || numberOfPointers < 2) return;
       const { focalOffset, visibleLength } = pinchStart.current;
       const focalFraction = convertXToFraction(viewport, focalX);
       onVisibleRangeChange(createRangeAround(focalOffset, visibleLength / scale, focalFraction));
     });
 
-  return Gesture.Race(pinch, pan, tap);
+  return Gesture.Simultaneous(pinch, Gesture.Race(pan, tap));
 }

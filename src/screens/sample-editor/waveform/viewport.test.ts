@@ -34,19 +34,18 @@ test('a handle at the end of the sample stays inside the view', () => {
 });
 
 test('a bar spans the minimum and maximum of its bytes', () => {
-  const data = Int8Array.of(0, 64, -128, 0);
-  const { path } = createWaveformPath(data, { visibleRange: { start: 0, end: 4 }, width: 43 }, 100);
-  expect(path).toBe('M21 30.0V90.0');
+  const data = Int8Array.of(0, 64, -128, 0, 1, 2, 3, 4);
+  const { path } = createWaveformPath(data, { visibleRange: { start: 0, end: 8 }, width: 43 }, 100);
+  expect(path).toBe('M20.0 30.0V90.0');
 });
 
 test('the deepest zoom draws one step per byte', () => {
-  const data = Int8Array.of(0, 64, -128, 0);
   const { path } = createWaveformPath(
-    data,
-    { visibleRange: { start: 1, end: 3 }, width: 140 },
+    Int8Array.of(64, -128),
+    { visibleRange: { start: 0, end: 2 }, width: 140 },
     100,
   );
-  expect(path).toBe('M20 30.0V30.0H70.0V90.0H120.0');
+  expect(path).toBe('M20.0 30.0V30.0H70.0V90.0H120.0');
 });
 
 test('the cursor shows its sample offset effect', () => {
