@@ -53,9 +53,10 @@ function encodeResiduals(values: number[], residuals: number[], bitDepth: BitDep
 }
 
 function encodeShortestBody(values: number[], bitDepth: BitDepth): ChunkBody {
-  const predictionErrors = values.map((value, index) =>
-    index < 2 ? value : value - 2 * values[index - 1] + values[index - 2],
-  );
+  const predictionErrors = values.slice();
+  for (let index = 2; index < values.length; index++) {
+    predictionErrors[index] -= 2 * values[index - 1] - values[index - 2];
+  }
   const direct = encodeResiduals(values, values, bitDepth);
   const predicted = encodeResiduals(values, predictionErrors, bitDepth);
   const body =

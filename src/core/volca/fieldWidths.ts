@@ -41,18 +41,33 @@ function assignWidths(minimumWidths: number[], candidates: number[], bitDepth: n
   const widthByMinimum = createRange(bitDepth).map((minimumWidth) =>
     candidates.find((candidate) => candidate >= minimumWidth),
   );
-  const widths = minimumWidths.map((minimumWidth) => widthByMinimum[minimumWidth] ?? bitDepth);
+  const widths = minimumWidths.slice();
+  for (let index = 0; index < widths.length; index++) {
+    widths[index] = widthByMinimum[widths[index]] ?? bitDepth;
+  }
   widths.fill(bitDepth, 0, FULL_WIDTH_PREFIX_LENGTH);
   for (const width of candidates) mergeRuns(widths, width, bitDepth);
   return widths;
 }
 
+function getMinimumWidths(residuals: number[]): number[] {
+  const { clz32 } = Math;
+  const widths = residuals.slice();
+  for (let index = 0; index < widths.length; index++) {
+    const residual = residuals[index];
+    const magnitudeWidth = 32 - clz32(residual < 0 ? -residual : residual);
+    widths[index] = magnitudeWidth + 1;
+  }
+  return widths;
+}
+
 /** Assigns widths with every candidate, then again with the four most frequent ones. */
 export function chooseFieldWidths(residuals: number[], bitDepth: number): FieldWidths {
-  const minimumWidths = residuals.map((value) => 33 - Math.clz32(value < 0 ? -value : value));
+  const minimumWidths = getMinimumWidths(residuals);
   const candidates = createRange(bitDepth);
   const useCounts = new Array<number>(bitDepth + 1).fill(0);
-  for (const width of assignWidths(minimumWidths, candidates, bitDepth)) useCounts[width]++;
+  const idealWidths = assignWidths(minimumWidths, candidates, bitDepth);
+  for (let index = 0; index < idealWidths.length; index++) useCounts[idealWidths[index]]++;
   const widthTable = candidates
     .sort((first, second) => useCounts[second] - useCounts[first] || first - second)
     .slice(0, WIDTH_TABLE_LENGTH)

@@ -5,6 +5,8 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { HorizontalStack } from '../../components/HorizontalStack';
+import type { IconName } from '../../components/Icon';
+import { IconTile } from '../../components/IconTile';
 import { useLayout } from '../../hooks/useLayout';
 import type { ColorName } from '../../theme/palettes';
 import { SPACING } from '../../theme/tokens';
@@ -14,6 +16,8 @@ type Props = {
   statusColor?: ColorName;
   /** The card's main figure, such as `46%`. */
   figure?: string;
+  /** Takes the figure's place in a wide window. */
+  icon?: IconName;
   buttons: ReactNode;
   children: ReactNode;
 };
@@ -23,6 +27,7 @@ export function ActionCard({
   status,
   statusColor = 'textMuted',
   figure,
+  icon,
   buttons,
   children,
 }: Props): ReactNode {
@@ -41,6 +46,7 @@ export function ActionCard({
             {figure}
           </AppText>
         )}
+        {isWide && icon && <IconTile icon={icon} color={statusColor} size={56} />}
         {children}
       </View>
       <HorizontalStack>{buttons}</HorizontalStack>

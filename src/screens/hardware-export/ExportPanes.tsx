@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import type { LibraryEntry } from '../../core/library/LibraryEntry';
 import { useActions, useAppStore } from '../../hooks/useAppStore';
 import { useLayout } from '../../hooks/useLayout';
-import { SPACING } from '../../theme/tokens';
+import { RADIUS, SPACING } from '../../theme/tokens';
 import { GuideCard } from './GuideCard';
 import { OptionsCard } from './OptionsCard';
 import { OscillatorCard } from './OscillatorCard';
@@ -15,7 +15,7 @@ import { TransferCard } from './TransferCard';
 /** Loads the module of `entry` while the screen is focused, and arranges the cards. */
 export function ExportPanes({ entry }: { entry: LibraryEntry }): ReactNode {
   const { isWide, isNarrow, isShort } = useLayout();
-  const isSynth = useAppStore('hardware', (state) => state.target === 'synth');
+  const target = useAppStore('hardware', (state) => state.target);
   const { loadModule, leaveScreen } = useActions('hardware');
 
   useFocusEffect(
@@ -25,14 +25,14 @@ export function ExportPanes({ entry }: { entry: LibraryEntry }): ReactNode {
     }, [entry.id, loadModule, leaveScreen]),
   );
 
-  const ExportCard = isSynth ? OscillatorCard : TransferCard;
+  const ExportCard = target === 'synth' ? OscillatorCard : TransferCard;
   const exportCard = <ExportCard moduleName={entry.displayName} />;
   const sourceCard = <SourceCard entry={entry} />;
 
   if (isNarrow) {
     return (
       <>
-        <ScrollingPane>
+        <ScrollingPane key={target}>
           <GuideCard />
           {sourceCard}
         </ScrollingPane>
@@ -84,7 +84,7 @@ export function ExportPanes({ entry }: { entry: LibraryEntry }): ReactNode {
 function ScrollingPane({ children }: { children: ReactNode }): ReactNode {
   return (
     <ScrollView
-      style={styles.fill}
+      style={styles.pane}
       contentContainerStyle={styles.paneContent}
       showsVerticalScrollIndicator={false}
       alwaysBounceVertical={false}
@@ -98,5 +98,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row', gap: SPACING.md },
   sidePane: { width: 380 },
+  pane: { flex: 1, borderRadius: RADIUS.card },
   paneContent: { flexGrow: 1, gap: SPACING.md },
 });

@@ -44,7 +44,7 @@ export function GuideCard(): ReactNode {
   if (!isWide || isPattern) {
     return (
       <Card style={styles.compactCard}>
-        <ListRow icon={isSynth ? icon : 'git-commit-outline'} title={title} subtitle={message} />
+        <ListRow icon={isSynth ? icon : 'hardware-chip-outline'} title={title} subtitle={message} />
       </Card>
     );
   }

@@ -37,7 +37,7 @@ export function OscillatorCard({ moduleName }: { moduleName: string }): ReactNod
 
   if (!module || sampleNumbers.length === 0) {
     return (
-      <ActionCard status="Nothing to export" buttons={buttons}>
+      <ActionCard status="Nothing to export" icon="checkbox-outline" buttons={buttons}>
         <AppText variant="row">Select the samples to turn into oscillators.</AppText>
       </ActionCard>
     );
@@ -47,6 +47,7 @@ export function OscillatorCard({ moduleName }: { moduleName: string }): ReactNod
       <ActionCard
         status="Done"
         statusColor="success"
+        icon="checkmark-circle-outline"
         buttons={<WideButton label="Export more" onPress={dismissJob} />}
       >
         <AppText variant="header">
@@ -59,7 +60,12 @@ export function OscillatorCard({ moduleName }: { moduleName: string }): ReactNod
     );
   }
   return (
-    <ActionCard status={`Oscillator ${nextIndex + 1} of ${sampleNumbers.length}`} buttons={buttons}>
+    <ActionCard
+      status={`Oscillator ${nextIndex + 1} of ${sampleNumbers.length}`}
+      statusColor="accent"
+      icon="pulse"
+      buttons={buttons}
+    >
       <AppText variant="header">
         {getSampleLabel(module.samples[sampleNumbers[nextIndex] - 1])}
       </AppText>

@@ -83,6 +83,7 @@ function PartList({ module, mapping }: Props): ReactNode {
           <View
             key={partIndex}
             accessible
+            style={styles.part}
             aria-label={`Part ${partIndex + 1}: ${name}, slot ${slot}, ${noteCount}`}
           >
             <HorizontalStack>
@@ -133,6 +134,7 @@ function OmissionList({ module, mapping }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   section: { padding: SPACING.lg, gap: SPACING.md },
+  part: { gap: 2 },
   heading: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
   fill: { flex: 1 },
 });

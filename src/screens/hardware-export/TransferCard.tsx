@@ -101,7 +101,7 @@ function TransferFailure({ failure }: { failure: JobFailure }): ReactNode {
     </>
   );
   return (
-    <ActionCard status="Failed" statusColor="danger" buttons={buttons}>
+    <ActionCard status="Failed" statusColor="danger" icon="close-circle-outline" buttons={buttons}>
       <AppText variant="header">{FAILURE_MESSAGES[failure]}</AppText>
       <AppText variant="caption" color="textMuted">
         {hasPlayed

@@ -51,6 +51,7 @@ export function TransferSummary({ moduleName }: { moduleName: string }): ReactNo
       <ActionCard
         status={isEmpty ? 'Nothing to send' : 'Cannot send'}
         statusColor={isEmpty ? 'textMuted' : 'warning'}
+        icon={isEmpty ? 'checkbox-outline' : 'alert-circle-outline'}
         buttons={buttons}
       >
         <AppText variant="row">{planRefusal}</AppText>

@@ -78,7 +78,7 @@ export function describeRefusal({ plan, samplerModel }: HardwareState): string |
     case 'patternSlotOutOfRange':
       return `Patterns end at ${PATTERN_SLOT_COUNT}. Choose a lower target pattern.`;
     case 'memoryExceeded':
-      return `These samples need ${formatMemory(plan.subsectorCount)}, and the ${samplerModel} holds ${formatMemory(subsectorCount)}. Select fewer.`;
+      return `These samples need ${formatMemory(plan.subsectorCount - subsectorCount)} more than the ${samplerModel} holds. Select fewer.`;
   }
 }
 

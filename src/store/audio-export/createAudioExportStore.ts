@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { formatTwoDigits } from '../../core/common/formatting';
 import type { Module } from '../../core/mod-format/Module';
 import { serializeModule } from '../../core/mod-format/serializeModule';
+import { MAX_DURATION_SECONDS } from '../../core/playback/songTiming';
 import {
   type FileContent,
   WAV_MIME_TYPE,
@@ -18,8 +19,7 @@ import type { ToastStore } from '../toast/createToastStore';
 import { describeExportError } from './exportMessages';
 
 export const MAX_CLIPBOARD_MINUTES = 6;
-/** Nested pattern loops can play for days before a song repeats. */
-const MAX_WAV_MINUTES = 60;
+const MAX_WAV_MINUTES = MAX_DURATION_SECONDS / 60;
 const MODULE_MIME_TYPE = 'audio/x-mod';
 
 /** The whole song, or one pattern of it. */

@@ -47,7 +47,7 @@ export function createTransferActions(
     finishJob({ status: 'failed', failure });
   }
 
-  /** Until the job finishes, keeps the output to itself and stops if that is no longer so. */
+  /** Reserves the output until the job finishes, and fails the job when the output is lost. */
   function guardOutput(): void {
     const initialRoute = audioEngine.getOutputRoute();
     // Reserving the output reports a route change too, and unplugging reports an interruption.
