@@ -25,8 +25,10 @@ export function createPluckSignal(frequency: number, intervalSeconds: number): S
 export class ScriptedInput {
   signal: Signal;
   sampleRate = 48_000;
+  /** The input is lost this long after it was opened. */
+  lossTimeSeconds = Infinity;
   private readonly channelCount: number;
-  private connection: { listener: AudioInputListener; close: CloseInput } | null = null;
+  private connection: { listener: AudioInputListener; closeInput: CloseInput } | null = null;
 
   constructor(signal: Signal, channelCount: number) {
     this.signal = signal;
@@ -40,18 +42,18 @@ export class ScriptedInput {
   openInput(listener: AudioInputListener): CloseInput {
     let blockIndex = 0;
     const timer = setInterval(() => this.sendBlock(listener, blockIndex++), BLOCK_DURATION_MS);
-    const close = (): void => {
+    const closeInput = (): void => {
       clearInterval(timer);
-      if (this.connection?.close === close) this.connection = null;
+      if (this.connection?.closeInput === closeInput) this.connection = null;
     };
-    this.connection = { listener, close };
-    return close;
+    this.connection = { listener, closeInput };
+    return closeInput;
   }
 
   /** Ends the input as a phone call or a closed source app does. */
   loseInput(): void {
     const { connection } = this;
-    connection?.close();
+    connection?.closeInput();
     connection?.listener.onLost();
   }
 
@@ -62,5 +64,6 @@ export class ScriptedInput {
       signal((blockIndex * frameCount + frameIndex) / sampleRate),
     );
     listener.onAudio({ sampleRate, channelData: Array(this.channelCount).fill(frames) });
+    if ((blockIndex + 1) * frameCount >= this.lossTimeSeconds * sampleRate) this.loseInput();
   }
 }

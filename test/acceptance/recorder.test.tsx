@@ -1,0 +1,136 @@
+import { screen } from '@testing-library/react-native';
+
+import { createFakeServices } from '../../dev/createFakeServices';
+import { createToneSignal, SILENT_SIGNAL } from '../../dev/fakes/ScriptedInput';
+import { storeSettings } from '../../dev/scenarios/Scenario';
+import { parseModule } from '../../src/core/mod-format/parseModule';
+import { renderSong } from '../../src/core/playback/renderSong';
+import { buildModule } from '../support/buildModule';
+import { openModule, readSavedBytes } from '../support/library';
+import {
+  advanceTime,
+  pressButton,
+  pressControl,
+  pressPianoKey,
+  pressTab,
+  renderApp,
+} from '../support/renderApp';
+import { measureFrequency } from '../support/signals';
+
+const MODULE = buildModule({ name: 'Song', patterns: [{ 0: 'C-3 01 000' }] });
+const MIDDLE_C_FREQUENCY = 261.6;
+
+let services;
+
+beforeEach(() => {
+  services = createFakeServices();
+});
+
+async function openRecorder() {
+  await openModule(MODULE, services);
+  await pressTab('Samples');
+  await pressButton('Actions for slot 01');
+  await pressButton('Record');
+}
+
+async function recordAudio(durationMs) {
+  await pressButton('Record');
+  await advanceTime(durationMs);
+  await pressButton('Stop');
+}
+
+async function keepAndReadSavedModule() {
+  await pressButton('Keep');
+  await advanceTime(1000);
+  return parseModule(await readSavedBytes(services, 'Song'));
+}
+
+function measureAudioFrequency({ sampleRate, channelData }) {
+  const steadyFrames = channelData[0].subarray(0.05 * sampleRate, 0.15 * sampleRate);
+  return measureFrequency(steadyFrames) * sampleRate;
+}
+
+function measureSongFrequency(module) {
+  const options = { sampleRate: 48_000, soundModel: 'linear', maxDurationSeconds: 0.2 };
+  return measureAudioFrequency(renderSong(module, options));
+}
+
+test('acceptance 7: a denied microphone shows the message and links to system settings', async () => {
+  services.microphone.openErrorCode = 'permissionDenied';
+  await openRecorder();
+  expect(screen.getByText('Microphone access is off')).toBeOnTheScreen();
+  await pressButton('Open settings');
+  expect(services.system.settingsOpenCount).toBe(1);
+});
+
+test.each([44_100, 48_000])(
+  '440 Hz recorded at %i Hz plays at 440 Hz on C-3',
+  async (sampleRate) => {
+    Object.assign(services.microphone.input, { sampleRate, signal: createToneSignal(440) });
+    await openRecorder();
+    await recordAudio(600);
+    expect(measureSongFrequency(await keepAndReadSavedModule())).toBeCloseTo(440, 0);
+  },
+);
+
+test('Listen plays the recording before it is kept', async () => {
+  services.microphone.input.signal = createToneSignal(440);
+  services.audioEngine.isCapturing = true;
+  await openRecorder();
+  await recordAudio(600);
+  await pressButton('Listen');
+  await advanceTime(300);
+  expect(measureAudioFrequency(services.audioEngine.getCapturedOutput())).toBeCloseTo(440, 0);
+});
+
+test('Make instrument tunes a recording to C', async () => {
+  services.microphone.input.signal = createToneSignal(250);
+  await openRecorder();
+  await recordAudio(900);
+  await pressControl('switch', 'Make instrument');
+  await screen.findByText('Trimmed, tuned to C, looped');
+  expect(measureSongFrequency(await keepAndReadSavedModule())).toBeCloseTo(MIDDLE_C_FREQUENCY, 0);
+});
+
+test('the piano plays a hosted instrument into the recording', async () => {
+  await openRecorder();
+  await pressTab('Other app');
+  await pressButton('Sine Synth');
+  await pressButton('Record');
+  await pressPianoKey('A-3');
+  await pressButton('Stop');
+  expect(measureSongFrequency(await keepAndReadSavedModule())).toBeCloseTo(440, 0);
+});
+
+test("a Link peer's channel is a source", async () => {
+  await storeSettings(services, { linkEnabled: true, linkAudioEnabled: true });
+  const audioChannels = [{ id: 'bass', name: 'Bass', peerName: 'Live' }];
+  services.linkSession.setRemoteState({ peerCount: 1, audioChannels });
+  await openRecorder();
+  await pressTab('Other app');
+  await pressButton('Bass');
+  await recordAudio(400);
+  expect(measureSongFrequency(await keepAndReadSavedModule())).toBeCloseTo(220, 0);
+});
+
+test('a silent recording is explained', async () => {
+  services.microphone.input.signal = SILENT_SIGNAL;
+  await openRecorder();
+  await recordAudio(500);
+  expect(screen.getByText('Nothing was heard')).toBeOnTheScreen();
+});
+
+test('leaving with an unkept recording asks first', async () => {
+  await openRecorder();
+  await recordAudio(500);
+  await pressButton('Back');
+  await pressButton('Discard');
+  expect(screen.getByRole('button', { name: '01 Empty' })).toBeOnTheScreen();
+});
+
+test('the Inter-app audio switch enables the output to other apps', async () => {
+  await renderApp(services);
+  await pressTab('Settings');
+  await pressControl('switch', 'Inter-app audio');
+  expect(services.audioShare.isOutputEnabled).toBe(true);
+});
