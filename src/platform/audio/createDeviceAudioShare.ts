@@ -12,7 +12,7 @@ import {
   AudioShareError,
   type AudioShareErrorCode,
 } from '../../services/audio/AudioShare';
-import { requestMicrophonePermission } from './requestMicrophonePermission';
+import { requestMicrophonePermission } from './microphonePermission';
 
 const INT16_FULL_SCALE = 32_768;
 

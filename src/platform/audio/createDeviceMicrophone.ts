@@ -1,9 +1,4 @@
-import {
-  AudioModule,
-  type AudioStream,
-  type AudioStreamBuffer,
-  getRecordingPermissionsAsync,
-} from 'expo-audio';
+import { AudioModule, type AudioStream, type AudioStreamBuffer } from 'expo-audio';
 import debounce from 'lodash.debounce';
 
 import { audioEngineModule } from '../../../modules/audio-engine';
@@ -14,7 +9,7 @@ import {
   type CloseInput,
 } from '../../services/audio/AudioInput';
 import type { Microphone } from '../../services/audio/Microphone';
-import { requestMicrophonePermission } from './requestMicrophonePermission';
+import { hasMicrophonePermission, requestMicrophonePermission } from './microphonePermission';
 
 const STREAM_OPTIONS = { sampleRate: 48_000, channels: 1, encoding: 'float32' };
 const STALL_TIMEOUT_MS = 2000;
@@ -70,5 +65,5 @@ async function openInput({ onAudio, onLost }: AudioInputListener): Promise<Close
 }
 
 export function createDeviceMicrophone(): Microphone {
-  return { openInput, hasPermission: async () => (await getRecordingPermissionsAsync()).granted };
+  return { openInput, hasPermission: hasMicrophonePermission };
 }
