@@ -71,6 +71,7 @@ export const PositionRow = memo(function PositionRow({
           maximum={MAX_PATTERN_COUNT}
           formatValue={formatTwoDigits}
           onChange={(index) => setPositionPattern(position, index)}
+          style={styles.stepper}
         />
         <Touchable
           aria-label={`Position ${positionText}`}
@@ -116,6 +117,7 @@ const useStyles = createStyleHook((palette) => ({
     paddingHorizontal: SPACING.md,
   },
   stackedNumber: { width: 44, marginRight: -SPACING.md },
+  stepper: { width: 140 },
   summary: {
     flex: 1,
     minWidth: TOUCH_TARGET_SIZE,

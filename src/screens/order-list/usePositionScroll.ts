@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import {
   type NativeScrollEvent,
   type NativeSyntheticEvent,
@@ -10,6 +10,7 @@ import { type AnimatedRef, useAnimatedRef } from 'react-native-reanimated';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useElementSize } from '../../hooks/useElementSize';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { POSITION_ROW_HEIGHT } from './PositionRow';
 
 /** The rendered range moves in steps of this many rows, and extends as far beyond the window. */
@@ -33,7 +34,7 @@ export function usePositionScroll(isDragging: boolean): PositionScroll {
   const rowTop = currentPosition * POSITION_ROW_HEIGHT;
   const isRowLaidOut = viewportHeight > 0 && contentHeight >= rowTop + POSITION_ROW_HEIGHT;
 
-  const revealCurrentRow = useEffectEvent(() => {
+  const revealCurrentRow = useStableCallback(() => {
     if (isDragging) return;
     const freeHeight = viewportHeight - POSITION_ROW_HEIGHT;
     const isVisible = rowTop >= scrollOffset.current && rowTop <= scrollOffset.current + freeHeight;
@@ -42,7 +43,7 @@ export function usePositionScroll(isDragging: boolean): PositionScroll {
 
   useEffect(() => {
     if (isRowLaidOut) revealCurrentRow();
-  }, [isRowLaidOut, currentPosition]);
+  }, [isRowLaidOut, currentPosition, revealCurrentRow]);
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     scrollOffset.current = nativeEvent.contentOffset.y;

@@ -3,7 +3,7 @@ import type { CellAddress } from '../../core/editing/cellRange';
 import { updatePattern } from '../../core/editing/cells';
 import { quantizeRow } from '../../core/editing/quantize';
 import { type NoteEntry, writeNotes } from '../../core/editing/writeNotes';
-import { MAX_VOLUME } from '../../core/mod-format/Module';
+import { MAX_VOLUME, type Module } from '../../core/mod-format/Module';
 import { shiftNoteIntoRange } from '../../core/mod-format/notes';
 import { commitEdit } from './commitEdit';
 import { advanceCursor } from './cursorCommands';
@@ -27,10 +27,13 @@ type NoteTarget = CellAddress & {
   isAheadOfPlayback: boolean;
 };
 
+/** `module` is the result of writing `note`. */
+type LatestEntry = { note: number; timeMs: number; module: Module; nextTarget: NoteTarget };
+
 export function createNoteCommands(context: EditorContext): NoteCommands {
   const { get, set, services, settings, playback, toast } = context;
   const previewIdsByHeldNote = new Map<number, string[]>();
-  let latestEntry: { note: number; timeMs: number; nextTarget: NoteTarget } | null = null;
+  let latestEntry: LatestEntry | null = null;
   let recordingKey = Symbol('recording');
 
   function endRecording(): void {
@@ -54,9 +57,14 @@ export function createNoteCommands(context: EditorContext): NoteCommands {
     };
   }
 
+  /** Returns the next cell of the chord that is being played, if there is one. */
+  function findChordTarget(timeMs: number): NoteTarget | null {
+    if (latestEntry?.module !== getModule(context)) return null;
+    return timeMs - latestEntry.timeMs <= CHORD_WINDOW_MS ? latestEntry.nextTarget : null;
+  }
+
   function recordEntries(note: number, entries: NoteEntry[], timeMs: number): NoteTarget {
-    const chordTarget =
-      latestEntry && timeMs - latestEntry.timeMs <= CHORD_WINDOW_MS ? latestEntry.nextTarget : null;
+    const chordTarget = findChordTarget(timeMs);
     const target = chordTarget ?? findTarget(timeMs);
     if (target.channelIndex >= getModule(context).channelCount) {
       toast.getState().showToast({ kind: 'info', message: 'No channel left for that note' });
@@ -71,7 +79,7 @@ export function createNoteCommands(context: EditorContext): NoteCommands {
       { mergeKey: target.mergeKey },
     );
     const nextTarget = { ...target, channelIndex: target.channelIndex + entries.length };
-    latestEntry = { note, timeMs, nextTarget };
+    latestEntry = { note, timeMs, module: getModule(context), nextTarget };
     if (!chordTarget) advanceCursor(context);
     return target;
   }

@@ -7,13 +7,9 @@ export function getFollowedPosition(
   context: EditorContext,
   timeMs?: number,
 ): PlaybackPosition | null {
-  if (!isFollowingPlayback(context)) return null;
-  const audible = context.playback.getState().getAudiblePosition(timeMs);
-  const { orders, patterns } = getModule(context);
-  // Audio that was queued before an order edit can name a position or pattern that is gone.
-  const exists =
-    audible && audible.position < orders.length && audible.patternIndex < patterns.length;
-  return exists ? audible : null;
+  return isFollowingPlayback(context)
+    ? context.playback.getState().getAudiblePosition(timeMs)
+    : null;
 }
 
 export function createTransportCommands(context: EditorContext): TransportCommands {

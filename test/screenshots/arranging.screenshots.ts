@@ -1,0 +1,51 @@
+import { test } from '@playwright/test';
+
+import { tapButton, tapTab } from '../support/preview';
+import { captureScreen, openScenario } from './capture';
+
+test('order list', async ({ page }) => {
+  await openScenario(page, 'demo-library');
+  await tapButton(page, 'Neon Harbour');
+  await tapButton(page, 'Insert position');
+  await captureScreen(page, 'order-insert');
+  await tapButton(page, 'Copy to new pattern');
+  await captureScreen(page, 'order-strip');
+  await tapTab(page, 'Order');
+  await tapButton(page, 'Actions for position 01');
+  await captureScreen(page, 'order-position-menu');
+  await tapButton(page, 'Delete position');
+  await tapButton(page, 'Position 03');
+  await page.getByRole('alert').waitFor({ state: 'hidden' });
+  await captureScreen(page, 'order-list');
+
+  const unusedPattern = page.getByRole('button', { name: /^Unused pattern/ }).last();
+  await page.getByRole('button', { name: 'Remove unused patterns' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'order-unused');
+  await unusedPattern.tap();
+  await captureScreen(page, 'order-unused-menu');
+  await tapButton(page, 'Edit pattern');
+  await captureScreen(page, 'order-strip-unused');
+
+  await tapButton(page, 'Tempo');
+  await captureScreen(page, 'properties');
+  await tapTab(page, '4 channels');
+  await captureScreen(page, 'properties-reduce-channels');
+  await tapButton(page, 'Cancel');
+  await tapButton(page, 'Rename');
+  await captureScreen(page, 'properties-rename');
+});
+
+test('reference and a linked tempo', async ({ page }) => {
+  await openScenario(page, 'demo-library', 'link-peers');
+  await tapButton(page, 'Neon Harbour');
+  await tapButton(page, 'Tempo');
+  await captureScreen(page, 'properties-linked');
+  await tapButton(page, 'Close');
+  await tapButton(page, 'Menu');
+  await tapButton(page, 'Reference');
+  await captureScreen(page, 'reference-effects');
+  await tapTab(page, 'Keyboard');
+  await captureScreen(page, 'reference-keyboard');
+  await page.getByText('Mix-paste').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'reference-shortcuts');
+});
