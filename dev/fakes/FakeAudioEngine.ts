@@ -37,7 +37,7 @@ export class FakeAudioEngine implements AudioEngine {
   private startTimeMs = 0;
   private stopTimeMs = 0;
   private writes: Write[] = [];
-  private progressTimer?: ReturnType<typeof setInterval>;
+  private stopProgressTimer?: () => void;
   private readonly events = createNanoEvents<AudioEngineEvents>();
 
   start(): number {
@@ -46,7 +46,7 @@ export class FakeAudioEngine implements AudioEngine {
     this.isRunning = true;
     this.startTimeMs = this.getTimeMs();
     this.writes = [];
-    this.progressTimer = setInterval(() => this.emitProgress(), PROGRESS_INTERVAL_MS);
+    this.stopProgressTimer = this.startProgressTimer();
     return this.sampleRate;
   }
 
@@ -54,7 +54,7 @@ export class FakeAudioEngine implements AudioEngine {
     if (!this.isRunning) return;
     this.isRunning = false;
     this.stopTimeMs = this.getTimeMs();
-    clearInterval(this.progressTimer);
+    this.stopProgressTimer?.();
   }
 
   writeFrames(
@@ -142,6 +142,11 @@ export class FakeAudioEngine implements AudioEngine {
       );
     });
     return { sampleRate: this.sampleRate, channelData };
+  }
+
+  protected startProgressTimer(): () => void {
+    const timer = setInterval(() => this.emitProgress(), PROGRESS_INTERVAL_MS);
+    return () => clearInterval(timer);
   }
 
   private replayWrites(name: AudioStreamName, side: number): Float32Array {

@@ -3,7 +3,7 @@ import type { Dialect } from './dialect';
 import { INITIAL_OSCILLATOR, type Oscillator } from './Oscillator';
 import { createVoice, type Voice } from './Voice';
 
-const AMIGA_PANNING = [0, 1, 1, 0];
+const AMIGA_PANNING = [-1, 1, 1, -1];
 
 /** The sequencer's memory for one track. `voice` holds the values after modulation. */
 export type Channel = {

@@ -1,5 +1,14 @@
 import { MAX_VOLUME, type Sample } from '../mod-format/Module';
 import {
+  BusOffset,
+  CENTER_BUS,
+  LEFT_BUS,
+  readBusTails,
+  resetBuses,
+  RIGHT_BUS,
+  SILENT_TAILS,
+} from './mixBuffer';
+import {
   applyLedFilter,
   createModelCoefficients,
   flushToZero,
@@ -7,9 +16,9 @@ import {
   type ModelCoefficients,
   type SoundModel,
 } from './outputFilters';
-import { BLOCK_FRAME_COUNT, type StereoFrames } from './stereoFrames';
+import type { StereoFrames } from './stereoFrames';
 import { advanceVoice, getBytesPerSecond, type Voice } from './Voice';
-import { addLinearVoice, addStep, addSteppedVoice, STEP_TAIL_FRAME_COUNT } from './voiceSynthesis';
+import { addLinearVoice, addStep, addSteppedVoice, type VoiceSpan } from './voiceSynthesis';
 
 /** The magnitude of the lowest byte at full volume. */
 export const VOICE_FULL_SCALE = 128 * MAX_VOLUME;
@@ -23,33 +32,26 @@ export type SoundSettings = Readonly<{
   stereoWidth: number;
 }>;
 
-/** What one side carries from block to block. */
-type SideState = Readonly<{ level: number; smoothedLevel: number; tail: Float64Array }>;
-
-/** Its states are replaced and never mutated, so a shallow copy between blocks is a snapshot. */
+/** Its state is replaced and never mutated, so a shallow copy between blocks is a snapshot. */
 export type Mixer = {
   readonly sampleRate: number;
   readonly coefficients: Record<SoundModel, ModelCoefficients>;
-  /** Scratch space for one block. */
-  readonly left: Float64Array;
-  readonly right: Float64Array;
   settings: SoundSettings;
-  leftState: SideState;
-  rightState: SideState;
+  /** The part of each bus that reaches into the next block. */
+  busTails: readonly number[];
+  /** Left and right, before and then after the low-pass filter. */
+  levels: readonly number[];
   ledStates: readonly LedFilterState[];
 };
 
 export function createMixer(sampleRate: number, settings: SoundSettings): Mixer {
-  const sideState = { level: 0, smoothedLevel: 0, tail: new Float64Array(STEP_TAIL_FRAME_COUNT) };
   const ledState = { bandPass: 0, lowPass: 0 };
   return {
     sampleRate,
     coefficients: createModelCoefficients(sampleRate),
-    left: new Float64Array(BLOCK_FRAME_COUNT + STEP_TAIL_FRAME_COUNT),
-    right: new Float64Array(BLOCK_FRAME_COUNT + STEP_TAIL_FRAME_COUNT),
     settings,
-    leftState: sideState,
-    rightState: sideState,
+    busTails: SILENT_TAILS,
+    levels: [0, 0, 0, 0],
     ledStates: [ledState, ledState],
   };
 }
@@ -61,8 +63,7 @@ export function getChannelGain(channelCount: number): number {
 
 export function beginBlock(mixer: Mixer, settings: SoundSettings): void {
   mixer.settings = settings;
-  mixer.left.fill(0).set(mixer.leftState.tail);
-  mixer.right.fill(0).set(mixer.rightState.tail);
+  resetBuses(mixer.busTails);
 }
 
 /** Adds `voice` at `gain` to the frames `startFrame <= frame < endFrame` and advances it. */
@@ -74,69 +75,71 @@ export function mixVoice(
   startFrame: number,
   endFrame: number,
 ): void {
-  if (!voice.isActive && voice.leftLevel === 0 && voice.rightLevel === 0) return;
-  const { left, right, sampleRate } = mixer;
+  const { isActive, panning, leftLevel, centerLevel, rightLevel } = voice;
+  if (!isActive && leftLevel === 0 && centerLevel === 0 && rightLevel === 0) return;
+  const { sampleRate } = mixer;
   const bytesPerFrame = getBytesPerSecond(voice) / sampleRate;
-  const voiceGain = (gain * voice.volume) / VOICE_FULL_SCALE;
-  const rightGain = voiceGain * voice.panning;
-  const leftGain = voiceGain - rightGain;
-  const isStepped = mixer.settings.soundModel !== 'linear';
+  const span = { voice, samples, startFrame, endFrame, bytesPerFrame };
+  const voiceGain = isActive ? (gain * voice.volume) / VOICE_FULL_SCALE : 0;
+  const leftGain = panning < 0 ? voiceGain * -panning : 0;
+  const rightGain = panning > 0 ? voiceGain * panning : 0;
+  const centerGain = (voiceGain - leftGain - rightGain) / 2;
 
-  let value = voice.isActive ? samples[voice.sampleIndex].data[voice.position | 0] : 0;
-  if (isStepped) {
-    addStep(left, startFrame, value * leftGain - voice.leftLevel);
-    addStep(right, startFrame, value * rightGain - voice.rightLevel);
-  }
-  if (voice.isActive && voiceGain > 0) {
-    const span = { left, right, startFrame, endFrame, leftGain, rightGain, bytesPerFrame };
-    value = isStepped
-      ? addSteppedVoice(voice, samples, span)
-      : addLinearVoice(voice, samples, span);
-  }
-  voice.leftLevel = value * leftGain;
-  voice.rightLevel = value * rightGain;
+  voice.leftLevel = addToBus(mixer, BusOffset.Left, span, leftGain, leftLevel);
+  voice.centerLevel = addToBus(mixer, BusOffset.Center, span, centerGain, centerLevel);
+  voice.rightLevel = addToBus(mixer, BusOffset.Right, span, rightGain, rightLevel);
   advanceVoice(voice, samples, (endFrame - startFrame) / sampleRate);
+}
+
+/** Returns the voice's level on the bus at the end of `span`. */
+function addToBus(
+  mixer: Mixer,
+  busOffset: number,
+  span: VoiceSpan,
+  gain: number,
+  previousLevel: number,
+): number {
+  if (gain === 0 && previousLevel === 0) return 0;
+  if (mixer.settings.soundModel === 'linear')
+    return gain === 0 ? 0 : addLinearVoice(busOffset, span, gain);
+
+  const { voice, samples } = span;
+  const level = gain === 0 ? 0 : samples[voice.sampleIndex].data[voice.position | 0] * gain;
+  addStep(busOffset + span.startFrame, level - previousLevel);
+  return gain === 0 || span.bytesPerFrame === 0 ? level : addSteppedVoice(busOffset, span, gain);
 }
 
 /** Filters the mixed voices into `output`. The `linear` model has no filters. */
 export function finishBlock(mixer: Mixer, output: StereoFrames, isLedFilterOn: boolean): void {
   writeOutput(mixer, output);
+  mixer.busTails = readBusTails();
   const isFiltered = isLedFilterOn && mixer.settings.soundModel !== 'linear';
-  mixer.ledStates = [output.left, output.right].map((frames, side) =>
-    isFiltered
-      ? applyLedFilter(frames, mixer.ledStates[side], mixer.sampleRate)
-      : // The idle filter follows the signal, so that switching it on causes no step.
-        { bandPass: 0, lowPass: frames[frames.length - 1] },
-  );
+  mixer.ledStates = [output.left, output.right].map((frames, side) => {
+    if (isFiltered) return applyLedFilter(frames, mixer.ledStates[side], mixer.sampleRate);
+    // The idle filter follows the signal, so that switching it on causes no step.
+    return { bandPass: 0, lowPass: frames[frames.length - 1] };
+  });
 }
 
-/** Integrates, low-pass filters and narrows both sides in a single pass. */
-function writeOutput(mixer: Mixer, output: StereoFrames): void {
-  const { left, right, settings } = mixer;
-  const { left: leftOutput, right: rightOutput } = output;
-  const { feedback, smoothing } = mixer.coefficients[settings.soundModel];
-  const crossfeed = (1 - settings.stereoWidth) / 2;
-  const frameCount = leftOutput.length;
-  let { level: leftLevel, smoothedLevel: leftSmoothed } = mixer.leftState;
-  let { level: rightLevel, smoothedLevel: rightSmoothed } = mixer.rightState;
+/** Sums, integrates, low-pass filters and narrows both sides in a single pass. */
+function writeOutput(mixer: Mixer, { left, right }: StereoFrames): void {
+  const leftBus = LEFT_BUS;
+  const centerBus = CENTER_BUS;
+  const rightBus = RIGHT_BUS;
+  const { feedback, smoothing } = mixer.coefficients[mixer.settings.soundModel];
+  const crossfeed = (1 - mixer.settings.stereoWidth) / 2;
+  const frameCount = left.length;
+  let [leftLevel, rightLevel, leftSmoothed, rightSmoothed] = mixer.levels;
 
   for (let frame = 0; frame < frameCount; frame++) {
-    leftLevel = leftLevel * feedback + left[frame];
-    rightLevel = rightLevel * feedback + right[frame];
+    const center = centerBus[frame];
+    leftLevel = leftLevel * feedback + (leftBus[frame] + center);
+    rightLevel = rightLevel * feedback + (rightBus[frame] + center);
     leftSmoothed += (leftLevel - leftSmoothed) * smoothing;
     rightSmoothed += (rightLevel - rightSmoothed) * smoothing;
     const shift = (rightSmoothed - leftSmoothed) * crossfeed;
-    leftOutput[frame] = leftSmoothed + shift;
-    rightOutput[frame] = rightSmoothed - shift;
+    left[frame] = leftSmoothed + shift;
+    right[frame] = rightSmoothed - shift;
   }
-  mixer.leftState = createSideState(leftLevel, leftSmoothed, left);
-  mixer.rightState = createSideState(rightLevel, rightSmoothed, right);
-}
-
-function createSideState(level: number, smoothedLevel: number, buffer: Float64Array): SideState {
-  return {
-    level: flushToZero(level),
-    smoothedLevel: flushToZero(smoothedLevel),
-    tail: buffer.slice(BLOCK_FRAME_COUNT),
-  };
+  mixer.levels = [leftLevel, rightLevel, leftSmoothed, rightSmoothed].map(flushToZero);
 }

@@ -53,10 +53,11 @@ export function leaveCompletedRow(sequencer: Sequencer): void {
   sequencer.playedTickCount = 0;
 }
 
-/** Sets the voices for the next tick and returns its duration in seconds. */
+/** Sets the voices for the next tick and returns its duration in seconds, infinite after `F00`. */
 export function playTick(sequencer: Sequencer): number {
   leaveCompletedRow(sequencer);
   const { module, flow, channels, playedTickCount } = sequencer;
+  if (flow.isStopped) return Infinity;
   const previousBpm = flow.bpm;
   if (playedTickCount === 0) {
     applyFlowEffects(flow, module);

@@ -22,12 +22,13 @@ export type SongFlow = {
   /** `E6x` state of each channel. Replaced on change, so that a shallow copy is a snapshot. */
   loopRowIndices: readonly number[];
   loopCounters: readonly number[];
-  /** Set by `F00`. */
+  /** Set once a row with `F00` has been played. */
   isStopped: boolean;
   /** Set once playback has passed the end of the order list or of the looped pattern. */
   hasWrapped: boolean;
 
   // The requests of the current row.
+  isStopRequested: boolean;
   repeatCount: number;
   jumpPosition: number | null;
   jumpRowIndex: number | null;
@@ -45,6 +46,7 @@ export function createSongFlow(isVBlank: boolean): SongFlow {
     loopCounters: NO_LOOPS,
     isStopped: false,
     hasWrapped: false,
+    isStopRequested: false,
     repeatCount: 0,
     jumpPosition: null,
     jumpRowIndex: null,
@@ -81,7 +83,7 @@ export function applyFlowEffects(flow: SongFlow, module: Module): void {
 }
 
 function setTempo(flow: SongFlow, parameter: number): void {
-  if (parameter === 0) flow.isStopped = true;
+  if (parameter === 0) flow.isStopRequested = true;
   else if (parameter < MIN_BPM || flow.isVBlank) flow.speed = parameter;
   else flow.bpm = parameter;
 }
@@ -117,6 +119,8 @@ function loopPattern(flow: SongFlow, channelIndex: number, loopCount: number): v
 
 /** Moves to the row that follows the current one, whose flow effects have been applied. */
 export function advanceRow(flow: SongFlow, module: Module): void {
+  flow.isStopped = flow.isStopRequested;
+  if (flow.isStopped) return;
   const { jumpPosition, jumpRowIndex, repeatCount } = flow;
   // ProTracker jumps before the repeats of `EEx`, and the last repeat steps past the target row.
   const skippedRowCount = repeatCount > 0 ? 1 : 0;

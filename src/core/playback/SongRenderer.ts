@@ -21,6 +21,9 @@ const MAX_LATENESS_TICKS = 6;
 /** The first tick tolerates only rounding and the jitter of the clock between two blocks. */
 const MAX_START_LATENESS_TICKS = 0.05;
 
+/** Just above the tick at the lowest BPM. */
+const MAX_TICK_SECONDS = 0.08;
+
 type BlockOptions = Readonly<{
   sound: SoundSettings;
   mutedChannels: readonly boolean[];
@@ -82,10 +85,14 @@ export function renderBlock(
   const { sequencer, mixer } = renderer;
   const frameCount = output.left.length;
   beginBlock(mixer, options.sound);
+  // A wait for the next bar ends with the timeline that caused it.
+  renderer.framesUntilTick = Math.min(
+    renderer.framesUntilTick,
+    MAX_TICK_SECONDS * mixer.sampleRate,
+  );
   let frame = 0;
   while (frame < frameCount) {
-    if (sequencer.flow.isStopped) renderer.framesUntilTick = Infinity;
-    else if (options.beats) followTimeline(renderer, options.beats, frame);
+    if (options.beats && !sequencer.flow.isStopped) followTimeline(renderer, options.beats, frame);
 
     const endFrame = Math.min(frame + Math.round(renderer.framesUntilTick), frameCount);
     if (endFrame > frame) {

@@ -42,8 +42,7 @@ export function startCell(channel: Channel, context: ChannelContext, cell: Cell)
   else if (period !== 0 && effect === Effect.SampleOffset) addSampleOffset(channel, parameter);
 
   if (effect === Effect.SetVolume) setVolume(channel, parameter);
-  else if (effect === Effect.SetPanning)
-    setPanning(channel, dialect, parameter / dialect.maxPanning);
+  else if (effect === Effect.SetPanning) setPanning(channel, dialect, parameter);
   else if (effect === Effect.Extended) applyExtendedEffect(channel, context, 0);
 }
 
@@ -153,7 +152,7 @@ function applyFirstTickCommand(
       channel.tremolo = { ...channel.tremolo, waveform: value };
       return;
     case ExtendedEffect.SetCoarsePanning:
-      return setPanning(channel, context.dialect, value / MAX_COARSE_PANNING);
+      return setPanning(channel, context.dialect, value, MAX_COARSE_PANNING);
     case ExtendedEffect.FineVolumeUp:
       return setVolume(channel, channel.volume + value);
     case ExtendedEffect.FineVolumeDown:

@@ -1,6 +1,6 @@
 import { replaceElement } from '../common/arrays';
 import type { Channel, ChannelContext } from './Channel';
-import { enterLoop, getPassEnd, startVoice } from './Voice';
+import { enterNextPass, getPassEnd, startVoice } from './Voice';
 
 const BYTES_PER_OFFSET_STEP = 256;
 const INVERT_THRESHOLD = 128;
@@ -22,8 +22,10 @@ export function selectSample(
   if (!context.dialect.isProTracker) return;
 
   // Paula reloads its loop registers after each pass, and keeps running after a one-shot sample.
-  voice.loopSampleIndex = sampleNumber;
-  if (!voice.isActive && channel.period !== 0) enterLoop(voice, samples, 0);
+  // Beside a note that is delayed or a slide target, a one-shot sample gives silence.
+  const isSilent = channel.cell.period !== 0 && samples[sampleNumber].loopLength === 0;
+  voice.nextSampleIndex = isSilent ? 0 : sampleNumber;
+  if (!voice.isActive && channel.period !== 0) enterNextPass(voice, samples, 0);
 }
 
 export function restartSample(channel: Channel, { samples, dialect }: ChannelContext): void {
@@ -32,7 +34,7 @@ export function restartSample(channel: Channel, { samples, dialect }: ChannelCon
   channel.isTriggered = true;
   startVoice(voice, samples, channel.sampleNumber, dialect.isProTracker);
   voice.position = channel.startOffset;
-  if (voice.position >= getPassEnd(voice, samples)) enterLoop(voice, samples, 0);
+  if (voice.position >= getPassEnd(voice, samples)) enterNextPass(voice, samples, 0);
 }
 
 /** `9xx`. */

@@ -1,6 +1,6 @@
 import type { Sample } from '../mod-format/Module';
 import { VOICE_FULL_SCALE } from './Mixer';
-import { getBytesPerSecond, getLoopRange, getPassEnd, type Voice } from './Voice';
+import { getBytesPerSecond, getNextPass, getPassEnd, type Voice } from './Voice';
 
 const SCOPE_WINDOW_SECONDS = 0.012;
 
@@ -11,9 +11,11 @@ export function getVoiceScopePoints(
   pointCount: number,
 ): number[] {
   if (!voice.isActive || voice.volume === 0) return [];
-  const { data } = samples[voice.sampleIndex];
+  const sample = samples[voice.sampleIndex];
+  const nextSample = samples[voice.nextSampleIndex];
+  const { data } = sample;
   const passEnd = getPassEnd(voice, samples);
-  const { data: loopData, start: loopStart, end: loopEnd } = getLoopRange(voice, samples);
+  const { data: loopData, start: loopStart, end: loopEnd } = getNextPass(sample, nextSample);
   const bytesPerPoint = (getBytesPerSecond(voice) * SCOPE_WINDOW_SECONDS) / pointCount;
   const gain = voice.volume / VOICE_FULL_SCALE;
 

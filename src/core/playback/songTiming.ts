@@ -50,7 +50,7 @@ export function measureRows(
   const rowStartSeconds = new Map<number, number>();
   let seconds = 0;
 
-  while (!flow.hasWrapped && flow.rowIndex <= lastRowIndex && seconds < MAX_DURATION_SECONDS) {
+  while (flow.rowIndex <= lastRowIndex && seconds < MAX_DURATION_SECONDS) {
     const rowKey = getRowKey(flow);
     if (rowStartSeconds.has(rowKey)) break;
     rowStartSeconds.set(rowKey, seconds);
@@ -58,10 +58,10 @@ export function measureRows(
 
     const previousBpm = flow.bpm;
     applyFlowEffects(flow, module);
-    if (flow.isStopped) break;
     seconds += getTickSeconds(isBpmDelayed ? previousBpm : flow.bpm);
     seconds += getTickSeconds(flow.bpm) * (getRowTickCount(flow) - 1);
     advanceRow(flow, module);
+    if (flow.isStopped || flow.hasWrapped) break;
   }
   const durationSeconds = Math.min(seconds, MAX_DURATION_SECONDS);
   return { durationSeconds, positionStartSeconds, rowStartSeconds };

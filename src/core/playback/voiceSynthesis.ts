@@ -1,94 +1,121 @@
-// The two inner loops of playback. Hermes interprets them, so they keep their state in local
-// variables and call no function.
+// The inner loops of playback. Hermes interprets them, so they keep their state in local variables
+// and call no function for a byte or a frame.
 import type { Sample } from '../mod-format/Module';
-import { getLoopRange, getPassEnd, type Voice } from './Voice';
+import { MIX_BUFFER } from './mixBuffer';
+import { getNextPass, getPassEnd, type Voice } from './Voice';
 
-/** The frames `startFrame <= frame < endFrame` of the mix buffers, for one active voice. */
-export type MixSpan = Readonly<{
-  left: Float64Array;
-  right: Float64Array;
+/** An active voice during the frames `startFrame <= frame < endFrame` of a block. */
+export type VoiceSpan = Readonly<{
+  voice: Voice;
+  samples: readonly Sample[];
   startFrame: number;
   endFrame: number;
-  leftGain: number;
-  rightGain: number;
   bytesPerFrame: number;
 }>;
 
-/** A step reaches this many frames past the one in which it happens. */
-export const STEP_TAIL_FRAME_COUNT = 2;
+// Step times are in fixed point, because Hermes is slow to truncate a fraction.
+const FRACTION_BIT_COUNT = 19;
+const UNITS_PER_FRAME = 1 << FRACTION_BIT_COUNT;
 
-/** Adds a step of `height` exactly at `frame` to a buffer of differences. */
-export function addStep(differences: Float64Array, frame: number, height: number): void {
-  if (height === 0) return;
-  differences[frame] += height / 2;
-  differences[frame + 1] += height / 2;
+/** Adds a step of `height` that falls exactly on a frame. */
+export function addStep(bufferIndex: number, height: number): void {
+  MIX_BUFFER[bufferIndex] += height / 2;
+  MIX_BUFFER[bufferIndex + 1] += height / 2;
 }
 
 /**
- * Paula holds each byte until the next, so its output is a series of steps. This adds each step
- * after the current byte to buffers of differences, spread over three frames by a quadratic
- * B-spline, which suppresses aliasing. Returns the last byte.
+ * Paula holds each byte until the next, so its output is a series of steps. This adds the steps
+ * after the current byte to a bus, as differences. Returns the level after the last step.
  */
-export function addSteppedVoice(voice: Voice, samples: readonly Sample[], span: MixSpan): number {
-  const { left, right, endFrame, leftGain, rightGain } = span;
-  const hasLeft = leftGain > 0;
-  const hasRight = rightGain > 0;
-  const framesPerByte = 1 / span.bytesPerFrame;
-  const loop = getLoopRange(voice, samples);
-  let { data } = samples[voice.sampleIndex];
+export function addSteppedVoice(busOffset: number, span: VoiceSpan, gain: number): number {
+  const { voice, samples, startFrame, endFrame, bytesPerFrame } = span;
+  const nextSample = samples[voice.nextSampleIndex];
+  let sample = samples[voice.sampleIndex];
+  let { data } = sample;
   let passEnd = getPassEnd(voice, samples);
-  let index = voice.position | 0;
-  let value = data[index];
+  let index = (voice.position | 0) + 1;
+  let value = data[index - 1];
 
-  const firstTime = span.startFrame + (index + 1 - voice.position) * framesPerByte;
-  for (let time = firstTime; time < endFrame; time += framesPerByte) {
-    if (++index >= passEnd) ({ data, start: index, end: passEnd } = loop);
-    const height = data[index] - value;
-    if (height === 0) continue;
-    value += height;
+  const interval = (UNITS_PER_FRAME / bytesPerFrame) | 0;
+  const endTime = (busOffset + endFrame) << FRACTION_BIT_COUNT;
+  let time = (busOffset + startFrame) << FRACTION_BIT_COUNT;
+  time += ((index - voice.position) * interval) | 0;
 
-    const frame = time | 0;
-    const fraction = time - frame;
-    const third = 0.5 * fraction * fraction * height;
-    const first = third + (0.5 - fraction) * height;
-    const second = height - first - third;
-    if (hasLeft) {
-      left[frame] += first * leftGain;
-      left[frame + 1] += second * leftGain;
-      left[frame + 2] += third * leftGain;
+  while (time < endTime) {
+    if (index >= passEnd) {
+      ({ data, start: index, end: passEnd } = getNextPass(sample, nextSample));
+      sample = nextSample;
     }
-    if (hasRight) {
-      right[frame] += first * rightGain;
-      right[frame + 1] += second * rightGain;
-      right[frame + 2] += third * rightGain;
-    }
+    const byteCount = Math.min(Math.ceil((endTime - time) / interval), passEnd - index);
+    addByteSteps(data, index, index + byteCount, value, time, interval, gain);
+    index += byteCount;
+    time += byteCount * interval;
+    value = data[index - 1];
   }
-  return value;
+  return value * gain;
 }
 
-/** Adds the linearly interpolated voice to buffers of levels. Returns the last value. */
-export function addLinearVoice(voice: Voice, samples: readonly Sample[], span: MixSpan): number {
-  const { left, right, endFrame, leftGain, rightGain, bytesPerFrame } = span;
-  const loop = getLoopRange(voice, samples);
-  let { data } = samples[voice.sampleIndex];
+/** Spreads each step over three frames with a quadratic B-spline, which suppresses aliasing. */
+function addByteSteps(
+  data: Int8Array,
+  startIndex: number,
+  endIndex: number,
+  previousValue: number,
+  startTime: number,
+  interval: number,
+  gain: number,
+): void {
+  const differences = MIX_BUFFER;
+  const fractionBitCount = FRACTION_BIT_COUNT;
+  const framesPerUnit = 1 / UNITS_PER_FRAME;
+  const halfGain = gain / 2;
+  let value = previousValue;
+
+  for (let index = startIndex, time = startTime; index < endIndex; index++, time += interval) {
+    const change = data[index] - value;
+    if (change === 0) continue;
+    value += change;
+
+    const frame = time >> fractionBitCount;
+    const fraction = time * framesPerUnit - frame;
+    const remainder = 1 - fraction;
+    const halfHeight = change * halfGain;
+    const first = halfHeight * remainder * remainder;
+    const third = halfHeight * fraction * fraction;
+    differences[frame] += first;
+    differences[frame + 1] += 2 * halfHeight - first - third;
+    differences[frame + 2] += third;
+  }
+}
+
+/** Adds the linearly interpolated voice to a bus, as levels. Returns the last level. */
+export function addLinearVoice(busOffset: number, span: VoiceSpan, gain: number): number {
+  const { voice, samples, bytesPerFrame } = span;
+  const levels = MIX_BUFFER;
+  const endFrame = busOffset + span.endFrame;
+  const nextSample = samples[voice.nextSampleIndex];
+  let sample = samples[voice.sampleIndex];
+  let { data } = sample;
   let passEnd = getPassEnd(voice, samples);
   let index = voice.position | 0;
-  let previousByte = 0;
-  let nextByte = data[index];
+  let previousLevel = 0;
+  let nextLevel = data[index] * gain;
   // Starting one byte early makes the first frame load both of its neighbours.
   let fraction = voice.position - index + 1;
-  let value = 0;
+  let level = 0;
 
-  for (let frame = span.startFrame; frame < endFrame; frame++) {
+  for (let frame = busOffset + span.startFrame; frame < endFrame; frame++) {
     for (; fraction >= 1; fraction--) {
-      if (++index >= passEnd) ({ data, start: index, end: passEnd } = loop);
-      previousByte = nextByte;
-      nextByte = data[index];
+      if (++index >= passEnd) {
+        ({ data, start: index, end: passEnd } = getNextPass(sample, nextSample));
+        sample = nextSample;
+      }
+      previousLevel = nextLevel;
+      nextLevel = data[index] * gain;
     }
-    value = previousByte + (nextByte - previousByte) * fraction;
-    left[frame] += value * leftGain;
-    right[frame] += value * rightGain;
+    level = previousLevel + (nextLevel - previousLevel) * fraction;
+    levels[frame] += level;
     fraction += bytesPerFrame;
   }
-  return value;
+  return level;
 }

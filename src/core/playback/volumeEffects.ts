@@ -26,7 +26,15 @@ export function applyTremolo(channel: Channel, parameter: number): void {
   channel.tremolo = advanceOscillator(tremolo);
 }
 
-/** `8xx` and `E8x`. A `panning` above 1 asks for surround, which plays in the center. */
-export function setPanning(channel: Channel, dialect: Dialect, panning: number): void {
-  if (!dialect.isProTracker) channel.voice.panning = panning > 1 ? CENTER_PANNING : panning;
+/** `8xx` and `E8x`. A `value` above `maxValue` asks for surround, which plays in the center. */
+export function setPanning(
+  channel: Channel,
+  dialect: Dialect,
+  value: number,
+  maxValue = dialect.maxPanning,
+): void {
+  if (dialect.isProTracker) return;
+  const centerValue = Math.ceil(maxValue / 2);
+  const sideRange = value < centerValue ? centerValue : maxValue - centerValue;
+  channel.voice.panning = value > maxValue ? CENTER_PANNING : (value - centerValue) / sideRange;
 }

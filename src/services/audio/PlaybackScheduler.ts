@@ -84,7 +84,7 @@ export class PlaybackScheduler {
     for (const stream of streams) stream.rewindIfDue();
     const clock = this.engine.getClock();
     // The streams take turns, so that neither runs dry while the other fills.
-    while (streams.filter((stream) => stream.appendBlock(clock)).length > 0) {
+    while (streams.filter((stream) => stream.appendBatch(clock)).length > 0) {
       this.output.lastWriteTimeMs = clock.anchorTimeMs;
     }
   }

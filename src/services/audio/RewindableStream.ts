@@ -4,6 +4,7 @@ import {
   createStereoFrames,
   crossfadeFrames,
   fadeOutFrames,
+  getBlockFrames,
   type StereoFrames,
 } from '../../core/playback/stereoFrames';
 import {
@@ -17,8 +18,10 @@ import type { AudioClock, AudioEngine, AudioStreamName } from './AudioEngine';
 const QUEUE_DURATION_MS = 400;
 /** Played blocks stay available for lookups by timestamp, behind a slow wireless output too. */
 const HISTORY_DURATION_MS = 1500;
-/** The time allowed for rendering a block before the device reaches it, on each attempt. */
+/** The time allowed for rendering a batch before the device reaches it, on each attempt. */
 const WRITE_MARGINS_MS = [3, 12, 48, 192];
+/** The time that a batch leaves for rendering the next one. */
+const BATCH_MARGIN_MS = 15;
 
 const SILENT_BLOCK = createStereoFrames(BLOCK_FRAME_COUNT);
 
@@ -38,8 +41,11 @@ type Block<Source> = Readonly<{
   after: Source;
 }>;
 
+/** The consecutive blocks of one write. */
+type Batch<Source> = Readonly<{ frames: StereoFrames; blocks: Block<Source>[] }>;
+
 /** `frameOffset` is relative to `before`; it is outside the block before and after the sound. */
-export type StreamLocation<Source> = Readonly<{
+type StreamLocation<Source> = Readonly<{
   before: Source;
   after: Source;
   frameOffset: number;
@@ -91,16 +97,16 @@ export class RewindableStream<Source extends BlockSource<Source>> {
   }
 
   /** Returns false, without a write, when the queue is full or the source has finished. */
-  appendBlock(clock: AudioClock): boolean {
+  appendBatch(clock: AudioClock): boolean {
     const lastBlock = this.blocks.at(-1);
     if (!lastBlock || lastBlock.after.isFinished) return false;
     const frameIndex = lastBlock.frameIndex + BLOCK_FRAME_COUNT;
     const queuedFrameCount = frameIndex - clock.readFrameIndex;
     if (queuedFrameCount >= getFrameCount(QUEUE_DURATION_MS, this.sampleRate)) return false;
 
-    const block = this.renderBlock(lastBlock.after, frameIndex, clock);
+    const batch = this.renderBatch(lastBlock.after, frameIndex, clock);
     // A rejected write is an underrun: the sound continues after a gap.
-    return this.queueBlock(block) || WRITE_MARGINS_MS.some((marginMs) => this.rewind(marginMs));
+    return this.queueBatch(batch) || WRITE_MARGINS_MS.some((marginMs) => this.rewind(marginMs));
   }
 
   discardOldBlocks(clock: AudioClock): void {
@@ -148,32 +154,44 @@ export class RewindableStream<Source extends BlockSource<Source>> {
 
     const endFrameIndex = lastBlock ? lastBlock.frameIndex + BLOCK_FRAME_COUNT : 0;
     const frameIndex = replacedBlock?.frameIndex ?? Math.max(minFrameIndex, endFrameIndex);
-    const block = this.renderBlock(source, frameIndex, clock);
-    if (replacedBlock) crossfadeFrames(replacedBlock.frames, block.frames);
-    else if (this.shouldFadeIn) crossfadeFrames(SILENT_BLOCK, block.frames);
-    if (!this.queueBlock(block)) return false;
+    const batch = this.renderBatch(source, frameIndex, clock);
+    if (replacedBlock) crossfadeFrames(replacedBlock.frames, batch.frames);
+    else if (this.shouldFadeIn) crossfadeFrames(SILENT_BLOCK, batch.frames);
+    if (!this.queueBatch(batch)) return false;
 
     if (this.nextSource) this.sourceFrameIndex = frameIndex;
     this.nextSource = null;
     return true;
   }
 
-  private renderBlock(before: Source, frameIndex: number, clock: AudioClock): Block<Source> {
-    const frames = createStereoFrames(BLOCK_FRAME_COUNT);
-    const timeMs = getFrameTimeMs(clock, this.sampleRate, frameIndex);
-    const after = before.renderBlock(frames, timeMs);
-    if (after.isFinished) fadeOutFrames(frames);
-    return { frameIndex, timeMs, frames, before, after };
+  /** The device can take a whole buffer right after a write, so a batch is longer than one. */
+  private renderBatch(source: Source, startFrameIndex: number, clock: AudioClock): Batch<Source> {
+    const minFrameCount = clock.bufferFrameCount + getFrameCount(BATCH_MARGIN_MS, this.sampleRate);
+    const frameCount = Math.ceil(minFrameCount / BLOCK_FRAME_COUNT) * BLOCK_FRAME_COUNT;
+    const batch: Batch<Source> = { frames: createStereoFrames(frameCount), blocks: [] };
+    for (let offset = 0; offset < frameCount; offset += BLOCK_FRAME_COUNT) {
+      const frameIndex = startFrameIndex + offset;
+      const timeMs = getFrameTimeMs(clock, this.sampleRate, frameIndex);
+      const frames = getBlockFrames(batch.frames, offset);
+      const before = batch.blocks.at(-1)?.after ?? source;
+      const after = before.renderBlock(frames, timeMs);
+      batch.blocks.push({ frameIndex, timeMs, frames, before, after });
+      if (after.isFinished) {
+        fadeOutFrames(frames);
+        break;
+      }
+    }
+    return batch;
   }
 
-  private queueBlock(block: Block<Source>): boolean {
-    const { frameIndex, frames } = block;
+  private queueBatch({ frames, blocks }: Batch<Source>): boolean {
+    const { frameIndex } = blocks[0];
     if (!this.engine.writeFrames(this.name, frameIndex, frames.left, frames.right)) return false;
     let index = this.blocks.length;
     while (index > 0 && this.blocks[index - 1].frameIndex >= frameIndex) index--;
-    const [replacedBlock] = this.blocks.splice(index, Infinity, block);
+    const [replacedBlock] = this.blocks.splice(index, Infinity, ...blocks);
     if (replacedBlock) this.listeners.onRewind?.(replacedBlock.timeMs);
-    this.listeners.onBlockQueued?.(block);
+    for (const block of blocks) this.listeners.onBlockQueued?.(block);
     return true;
   }
 }
