@@ -13,7 +13,9 @@ import {
   scrollRows,
 } from '../support/patternEditor';
 import {
+  advanceFrames,
   advanceTime,
+  countCommits,
   pressButton,
   pressControl,
   pressPianoKey,
@@ -114,6 +116,45 @@ test('the cursor follows playback', async () => {
   await advanceTime(1050);
   await pressButton('Stop');
   expect(getCursor()).toHaveAccessibilityValue({ text: /^Row 08/ });
+});
+
+describe('React commits', () => {
+  test('occur only at the start and end of a fling over 30 rows', async () => {
+    await openEditor();
+    await pressTab('Effects');
+    expect(await countCommits(() => scrollRows(1, 4000))).toBeLessThanOrEqual(4);
+    expect(getCursor()).toHaveAccessibilityValue({ text: /^Row 3\d/ });
+  });
+
+  test('do not occur while the cursor follows 25 rows', async () => {
+    await openEditor({ patterns: [{ 0: 'C-3 01 F01' }] });
+    await pressButton('Play song');
+    await advanceFrames(350);
+    expect(await countCommits(() => advanceFrames(500))).toBe(0);
+  });
+});
+
+describe('a render error', () => {
+  beforeEach(async () => {
+    await openEditor();
+    await pressButton('Note off');
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    jest.spyOn(services.system, 'interceptBackButton').mockImplementation(() => {
+      throw new Error('simulated render error');
+    });
+    await pressButton('Menu');
+  });
+
+  afterEach(() => console.error.mockRestore());
+
+  test('shows a recovery screen that leads to the Library', async () => {
+    await pressButton('Back to Library');
+    expect(await screen.findByRole('heading', { name: 'Library' })).toBeOnTheScreen();
+  });
+
+  test('loses no edit', async () => {
+    expect((await readSavedRows())[0][0]).toBe('··· ·· C00');
+  });
 });
 
 describe('a track pasted into another channel', () => {

@@ -1,16 +1,11 @@
-import { readFileSync } from 'node:fs';
-
+import { Skia } from '@shopify/react-native-skia';
 import { screen } from '@testing-library/react-native';
 
 import { buildModule } from '../support/buildModule';
+import { loadGridTypeface } from '../support/gridTypeface';
 import { openModule } from '../support/library';
 import { GRID_METRICS, layOutGrid } from '../support/patternEditor';
 import { pressButton, pressControl } from '../support/renderApp';
-
-const skiaMock = jest.requireMock('@shopify/react-native-skia');
-const { Skia } = skiaMock;
-const FONT_PATH =
-  'node_modules/@expo-google-fonts/jetbrains-mono/500Medium/JetBrainsMono_500Medium.ttf';
 
 /** Draws the grid's row `rowIndex` and returns the brightest red value in its first note field. */
 function measureNoteBrightness(rowIndex) {
@@ -25,10 +20,7 @@ function measureNoteBrightness(rowIndex) {
 }
 
 beforeEach(async () => {
-  const typeface = Skia.Typeface.MakeFreeTypeFaceFromData(
-    Skia.Data.fromBytes(new Uint8Array(readFileSync(FONT_PATH))),
-  );
-  jest.spyOn(skiaMock, 'useTypeface').mockReturnValue(typeface);
+  loadGridTypeface();
   await openModule(buildModule({ patterns: [{ 63: 'C-3' }, { 1: 'C-3' }] }));
   await layOutGrid();
 });

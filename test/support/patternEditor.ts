@@ -3,7 +3,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { computeGridMetrics } from '../../src/screens/pattern-editor/grid/gridMetrics';
-import { advanceTime, performAccessibilityAction, pressButton } from './renderApp';
+import { advanceFrames, advanceTime, performAccessibilityAction, pressButton } from './renderApp';
 
 const GRID_SIZE = { width: 720, height: 480 };
 export const GRID_METRICS = computeGridMetrics(GRID_SIZE, 4, 1);
@@ -25,18 +25,18 @@ export async function moveCursor(actionName, count = 1) {
     await performAccessibilityAction(getCursor(), actionName);
 }
 
-/** Drags the pattern up by `rowCount` rows and releases it without momentum. */
-export async function scrollRows(rowCount) {
+/** Drags the pattern up by `rowCount` rows and releases it at `velocity` points per second. */
+export async function scrollRows(rowCount, velocity = 0) {
   const translationY = -rowCount * GRID_METRICS.rowHeight;
   act(() => {
     fireGestureHandler(getByGestureTestId('pattern-pan'), [
       { state: State.BEGAN, x: 100, y: 300, translationY: 0 },
       { state: State.ACTIVE, x: 100, y: 290, translationY: 0 },
       { translationY },
-      { state: State.END, translationY, velocityY: 0 },
+      { state: State.END, translationY, velocityY: -velocity },
     ]);
   });
-  await advanceTime(500);
+  await advanceFrames(700);
 }
 
 export async function pressMenuTool(name) {

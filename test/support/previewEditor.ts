@@ -8,8 +8,8 @@ export function getCursor(page) {
   return page.getByRole('slider', { name: /^Pattern, 64 rows/ });
 }
 
-export async function expectCursor(page, text) {
-  await expect(getCursor(page)).toHaveAttribute('aria-valuetext', new RegExp(text));
+export async function expectCursor(page, text, timeout?) {
+  await expect(getCursor(page)).toHaveAttribute('aria-valuetext', new RegExp(text), { timeout });
 }
 
 /** Returns a field's page coordinates. `channelIndex` counts from the leftmost visible channel. */

@@ -1,11 +1,30 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
 
 import { createFakeServices } from '../../dev/createFakeServices';
 import { App } from '../../src/App';
 
+let commitCount = 0;
+
+/** Returns the number of React commits that `action` causes. */
+export async function countCommits(action) {
+  const countBefore = commitCount;
+  await action();
+  return commitCount - countBefore;
+}
+
+/** Advances one frame at a time, since one `act` would batch the commits of many frames. */
+export async function advanceFrames(milliseconds) {
+  for (let elapsedMs = 0; elapsedMs < milliseconds; elapsedMs += 16) await advanceTime(16);
+}
+
 /** Renders the real app on fakes and waits for the Library. Pass `services` again to restart. */
 export async function renderApp(services = createFakeServices()) {
-  render(<App services={services} />);
+  render(
+    <Profiler id="app" onRender={() => commitCount++}>
+      <App services={services} />
+    </Profiler>,
+  );
   await screen.findByRole('tab', { name: 'Library' });
   await advanceTime(0);
   return services;

@@ -15,8 +15,8 @@ const GUTTER_LENGTH = 4.2;
 
 const MIN_FONT_SIZE = 11.5;
 const MAX_FONT_SIZE = 16;
-const MIN_ROW_HEIGHT = 24;
-const SHORT_GRID_HEIGHT = 320;
+const MIN_ROW_HEIGHT = 23;
+const HEADER_HEIGHT = 46;
 
 /** The part of the grid that lies above the cursor row. */
 const CURSOR_ROW_FRACTION = 0.42;
@@ -67,23 +67,22 @@ export function computeGridMetrics(size: Size, channelCount: number, zoom: numbe
   const sample = note + FIELD_LENGTHS.note * characterWidth + fieldGap;
   const effect = sample + FIELD_LENGTHS.sample * characterWidth + fieldGap;
 
-  const headerHeight = size.height < SHORT_GRID_HEIGHT ? 44 : 48;
   const rowHeight = Math.round(Math.max(MIN_ROW_HEIGHT, baseFontSize * 1.55) * zoom);
   const rowsAboveCursor = Math.floor(
-    ((size.height - headerHeight) * CURSOR_ROW_FRACTION) / rowHeight,
+    ((size.height - HEADER_HEIGHT) * CURSOR_ROW_FRACTION) / rowHeight,
   );
 
   return {
     ...size,
     fontSize,
     characterWidth,
-    headerHeight,
+    headerHeight: HEADER_HEIGHT,
     gutterWidth,
     rowHeight,
     channelCount,
     channelWidth,
     maxScrollX: (channelCount - visibleChannelCount) * channelWidth,
-    cursorRowTop: headerHeight + rowsAboveCursor * rowHeight,
+    cursorRowTop: HEADER_HEIGHT + rowsAboveCursor * rowHeight,
     fieldOffsets: { note, sample, effect },
   };
 }
