@@ -4,13 +4,7 @@ import { createFakeServices } from '../../dev/createFakeServices';
 import { storeSettings } from '../../dev/scenarios/Scenario';
 import { buildModule } from '../support/buildModule';
 import { openModule } from '../support/library';
-import {
-  performAccessibilityAction,
-  pressButton,
-  pressControl,
-  pressTab,
-  renderApp,
-} from '../support/renderApp';
+import { pressButton, pressControl, pressTab, renderApp } from '../support/renderApp';
 
 let services;
 
@@ -101,7 +95,7 @@ describe('the transport bar', () => {
 
   test("has a BPM control that sets the session's tempo", async () => {
     await pressButton('Tempo');
-    await performAccessibilityAction(await screen.findByLabelText('BPM 98'), 'increment');
+    await pressButton('Increase BPM');
     expect(services.linkSession.getBpm()).toBe(99);
   });
 

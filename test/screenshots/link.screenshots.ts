@@ -5,7 +5,8 @@ import { captureScreen, openScenario } from './capture';
 
 async function captureSettings(page, name) {
   await tapTab(page, 'Settings');
-  await getControl(page, 'heading', 'Other apps').evaluate((heading) => heading.scrollIntoView());
+  const nextRow = getControl(page, 'switch', 'Inter-app audio');
+  await nextRow.evaluate((row) => row.scrollIntoView({ block: 'nearest' }));
   await captureScreen(page, name);
 }
 

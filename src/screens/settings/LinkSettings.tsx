@@ -48,7 +48,7 @@ function LinkOptions(): ReactNode {
       <SwitchRow
         icon="play-outline"
         title="Start/stop sync"
-        subtitle={`Start and stop together ${condition}`}
+        subtitle={`Share Play and Stop ${condition}`}
         isOn={settings.linkStartStopEnabled}
         onChange={(linkStartStopEnabled) => updateSettings({ linkStartStopEnabled })}
       />
