@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,6 +17,7 @@ type Props = {
 
 /** The frame of a root tab. It keeps clear of the insets that the rail or bar does not cover. */
 export function TabScreen({ title, actions, children }: Props): ReactNode {
+  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const { isLandscape, isNarrow, isShort } = useLayout();
   const margin = isNarrow || isShort ? SPACING.md : SPACING.xl;
@@ -27,7 +29,7 @@ export function TabScreen({ title, actions, children }: Props): ReactNode {
   };
 
   return (
-    <View style={[styles.screen, padding]}>
+    <View style={[styles.screen, padding, !isFocused && styles.hidden]}>
       <HorizontalStack style={styles.header}>
         <AppText role="heading" variant="largeTitle" isCompact style={styles.title}>
           {title}
@@ -41,6 +43,8 @@ export function TabScreen({ title, actions, children }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, gap: SPACING.md },
+  // The tabs are transparent above the corner glow, so an inactive one would show through.
+  hidden: { opacity: 0 },
   header: { minHeight: TOUCH_TARGET_SIZE },
   title: { flex: 1, paddingLeft: SPACING.xs },
 });

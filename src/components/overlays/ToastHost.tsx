@@ -4,6 +4,7 @@ import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useActions, useAppStore } from '../../hooks/useAppStore';
+import { useLayout } from '../../hooks/useLayout';
 import type { ToastKind } from '../../store/toast/createToastStore';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { applyOpacity, type ColorName } from '../../theme/palettes';
@@ -11,12 +12,15 @@ import { ANIMATION_DURATION_MS, RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Icon, type IconName } from '../Icon';
+import { Touchable } from '../Touchable';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 6000;
 
-/** Below the header rows; at the bottom a toast would cover the piano. */
+// Below the header rows and the order strip; at the bottom a toast would cover the piano.
 const TOP_OFFSET = 112;
+const NARROW_TOP_OFFSET = 164;
+const SHORT_TOP_OFFSET = 60;
 
 const ICON_BY_KIND: Record<ToastKind, { name: IconName; color: ColorName }> = {
   success: { name: 'checkmark-circle', color: 'success' },
@@ -28,6 +32,7 @@ const ICON_BY_KIND: Record<ToastKind, { name: IconName; color: ColorName }> = {
 export function ToastHost(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { isNarrow, isShort } = useLayout();
   const toast = useAppStore('toast', (state) => state.currentToast);
   const { dismissToast } = useActions('toast');
 
@@ -41,22 +46,30 @@ export function ToastHost(): ReactNode {
 
   if (!toast) return null;
   const { action } = toast;
+  const tallWindowOffset = isNarrow ? NARROW_TOP_OFFSET : TOP_OFFSET;
   return (
-    <View style={[styles.layer, { top: insets.top + TOP_OFFSET }]}>
+    <View
+      style={[styles.layer, { top: insets.top + (isShort ? SHORT_TOP_OFFSET : tallWindowOffset) }]}
+    >
       <Animated.View
         role="alert"
         entering={FadeInUp.duration(ANIMATION_DURATION_MS)}
         style={styles.toast}
       >
         <Icon {...ICON_BY_KIND[toast.kind]} />
-        <View style={styles.texts}>
+        <Touchable
+          role="none"
+          accessibilityHint="Dismisses this message"
+          onPress={dismissToast}
+          style={styles.texts}
+        >
           <AppText variant="button">{toast.message}</AppText>
           {toast.detail !== undefined && (
             <AppText variant="caption" color="textMuted">
               {toast.detail}
             </AppText>
           )}
-        </View>
+        </Touchable>
         {action && (
           <Button
             label={action.label}
