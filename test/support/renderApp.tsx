@@ -22,7 +22,7 @@ export async function advanceFrames(milliseconds) {
 export async function renderApp(services = createFakeServices()) {
   render(
     <Profiler id="app" onRender={() => commitCount++}>
-      <App services={services} />
+      <App services={{ ...services }} />
     </Profiler>,
   );
   await screen.findByRole('tab', { name: 'Library' });
