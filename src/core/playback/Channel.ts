@@ -35,7 +35,7 @@ export type Channel = {
 
 /** The part of the sequencer that channels share. */
 export type ChannelContext = {
-  readonly dialect: Dialect;
+  dialect: Dialect;
   /** Indexed by sample number, with an empty sample at 0. Replaced on change, never mutated. */
   samples: readonly Sample[];
   isLedFilterOn: boolean;

@@ -24,9 +24,6 @@ export function getPlaybackPosition({
 }: Sequencer): PlaybackPosition {
   const { position, rowIndex, speed, bpm } = flow;
   const rowTick = Math.max(playedTickCount - 1, 0);
-  const tickSeconds = getTickSeconds(bpm);
-  const rowStartSeconds =
-    getSongTiming(module).rowStartSeconds.get(getRowKey(flow)) ?? rowIndex * speed * tickSeconds;
   return {
     position,
     patternIndex: getPatternIndex(flow, module),
@@ -34,6 +31,13 @@ export function getPlaybackPosition({
     tick: rowTick % speed,
     speed,
     bpm,
-    elapsedSeconds: rowStartSeconds + rowTick * tickSeconds,
+    // Computed on demand, because the first read after an edit times the whole song.
+    get elapsedSeconds() {
+      const tickSeconds = getTickSeconds(bpm);
+      const rowStartSeconds =
+        getSongTiming(module).rowStartSeconds.get(getRowKey(flow)) ??
+        rowIndex * speed * tickSeconds;
+      return rowStartSeconds + rowTick * tickSeconds;
+    },
   };
 }

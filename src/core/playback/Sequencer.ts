@@ -91,6 +91,7 @@ export function getEditedSequencer(original: Sequencer, module: Module): Sequenc
   const sequencer = cloneSequencer(original);
   const { flow, channels, samples, module: previousModule } = sequencer;
   sequencer.module = module;
+  sequencer.dialect = detectDialect(module);
   sequencer.channels = createRange(module.channelCount).map(
     (index) => channels[index] ?? createChannel(index),
   );

@@ -2,11 +2,11 @@ import { replaceElement } from '../common/arrays';
 import { Effect, ExtendedEffect } from '../mod-format/Effect';
 import { CHANNEL_COUNTS, type Module, type Row, ROW_COUNT } from '../mod-format/Module';
 import { DEFAULT_TEMPO, MIN_BPM } from '../mod-format/tempo';
+import { getRestartPosition, isStopEffectIgnored } from './dialect';
 
 export const MAX_CHANNEL_COUNT = Math.max(...CHANNEL_COUNTS);
 export const TICKS_PER_BEAT = 24;
 
-const SOUNDTRACKER_RESTART_BYTE = 120;
 const NO_LOOPS: readonly number[] = new Array<number>(MAX_CHANNEL_COUNT).fill(0);
 
 /** The order and duration of rows: everything about playback that needs no channel state. */
@@ -119,7 +119,7 @@ function loopPattern(flow: SongFlow, channelIndex: number, loopCount: number): v
 
 /** Moves to the row that follows the current one, whose flow effects have been applied. */
 export function advanceRow(flow: SongFlow, module: Module): void {
-  flow.isStopped = flow.isStopRequested;
+  flow.isStopped = flow.isStopRequested && !isStopEffectIgnored(module);
   if (flow.isStopped) return;
   const { jumpPosition, jumpRowIndex, repeatCount } = flow;
   // ProTracker jumps before the repeats of `EEx`, and the last repeat steps past the target row.
@@ -130,6 +130,7 @@ export function advanceRow(flow: SongFlow, module: Module): void {
     flow.rowIndex = 0;
     enterPosition(flow, module, flow.position + 1);
   }
+  flow.isStopRequested = false;
   flow.repeatCount = 0;
   flow.jumpPosition = null;
   flow.jumpRowIndex = null;
@@ -141,14 +142,9 @@ function enterPosition(flow: SongFlow, module: Module, position: number): void {
     flow.hasWrapped = true;
   } else if (position >= module.orders.length) {
     flow.position = getRestartPosition(module);
-    flow.hasWrapped = true;
+    // A break to a later row can lead to rows that have not been played yet.
+    flow.hasWrapped ||= flow.rowIndex === 0;
   } else {
     flow.position = position;
   }
-}
-
-/** ProTracker writes 127 and Soundtracker 120 to the restart byte; neither is a position. */
-function getRestartPosition({ source, orders }: Module): number {
-  const restartByte = source?.restartByte ?? 0;
-  return restartByte < Math.min(orders.length, SOUNDTRACKER_RESTART_BYTE) ? restartByte : 0;
 }

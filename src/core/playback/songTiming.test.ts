@@ -23,6 +23,7 @@ test.each([
   ['Bxx past the order list goes to position 0', [{ 3: '--- -- B7F' }, {}], 4],
   ['a jump back to a played row ends the song', [{}, { 9: '--- -- B00' }], 64 + 10],
   ['a jump back to a new row does not', [{ 0: '--- -- D00' }, { 0: '--- -- B00 | --- -- D60' }], 2 + 4],
+  ['nor does a break from the last position to a new row', [{ 0: '--- -- D60' }], 1 + 4],
   ['E6x repeats from E60', [{ 2: '--- -- E60', 5: '--- -- E62' }], 64 + 2 * 4],
   ['each channel has its own loop', [{ 0: '--- -- E61', 1: '| --- -- E61' }], 2 * 3 + 62],
   ['the E60 mark survives a pattern change', [{ 8: '--- -- E60' }, { 9: '--- -- E61' }], 128 + 2],
@@ -30,6 +31,14 @@ test.each([
   ['EEx skips the target row of a break', [{ 0: '--- -- EE1 | --- -- D00' }, {}], 2 + 63],
 ])('%s', (_title, patterns, expectedRowCount) => {
   expect(getDuration(patterns)).toBeCloseTo(expectedRowCount * ROW_SECONDS, 6);
+});
+
+test.each([
+  { tag: 'FLT4', restartByte: 0 },
+  { tag: 'M.K.', restartByte: 120 },
+])('a file with tag $tag and restart byte $restartByte ignores F00', (source) => {
+  const module = { ...buildModule({ patterns: [{ 0: '--- -- F00' }] }), source };
+  expect(getSongTiming(module).durationSeconds).toBeCloseTo(64 * ROW_SECONDS, 6);
 });
 
 test('ProTracker changes the BPM one tick late', () => {

@@ -1,7 +1,5 @@
-import { Effect } from '../mod-format/Effect';
-import { MAX_SONG_LENGTH, type Module, type Row, ROW_COUNT } from '../mod-format/Module';
-import { MIN_BPM } from '../mod-format/tempo';
-import { isProTrackerModule } from './dialect';
+import { MAX_SONG_LENGTH, type Module, ROW_COUNT } from '../mod-format/Module';
+import { isProTrackerModule, isVBlankPossible } from './dialect';
 import {
   advanceRow,
   applyFlowEffects,
@@ -67,18 +65,10 @@ export function measureRows(
   return { durationSeconds, positionStartSeconds, rowStartSeconds };
 }
 
-function hasSpeedAndBpm(row: Row): boolean {
-  const tempoCells = row.filter(({ effect }) => effect === Effect.SetTempo);
-  return (
-    tempoCells.some(({ parameter }) => parameter < MIN_BPM) &&
-    tempoCells.some(({ parameter }) => parameter >= MIN_BPM)
-  );
-}
-
 function measureSong(module: Module): SongTiming {
   const bpmTiming = { ...measureRows(module, createSongFlow(false)), isVBlank: false };
   if (bpmTiming.durationSeconds < VBLANK_THRESHOLD_SECONDS) return bpmTiming;
-  if (module.patterns.some((pattern) => pattern.some(hasSpeedAndBpm))) return bpmTiming;
+  if (!isVBlankPossible(module)) return bpmTiming;
   const vBlankTiming = { ...measureRows(module, createSongFlow(true)), isVBlank: true };
   return vBlankTiming.durationSeconds < bpmTiming.durationSeconds ? vBlankTiming : bpmTiming;
 }

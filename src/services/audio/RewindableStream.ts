@@ -98,7 +98,7 @@ export class RewindableStream<Source extends BlockSource<Source>> {
 
   /** Returns false, without a write, when the queue is full or the source has finished. */
   appendBatch(clock: AudioClock): boolean {
-    const lastBlock = this.blocks.at(-1);
+    const lastBlock = this.getLastBlock();
     if (!lastBlock || lastBlock.after.isFinished) return false;
     const frameIndex = lastBlock.frameIndex + BLOCK_FRAME_COUNT;
     const queuedFrameCount = frameIndex - clock.readFrameIndex;
@@ -140,6 +140,10 @@ export class RewindableStream<Source extends BlockSource<Source>> {
     }
   }
 
+  private getLastBlock(): Block<Source> | undefined {
+    return this.blocks[this.blocks.length - 1];
+  }
+
   /** Replaces the first block that is at least `marginMs` from being read, or follows the last. */
   private rewind(marginMs: number): boolean {
     const clock = this.engine.getClock();
@@ -148,7 +152,7 @@ export class RewindableStream<Source extends BlockSource<Source>> {
       this.sourceFrameIndex,
     );
     const replacedBlock = this.blocks.find((block) => block.frameIndex >= minFrameIndex);
-    const lastBlock = this.blocks.at(-1);
+    const lastBlock = this.getLastBlock();
     const source = this.nextSource ?? replacedBlock?.before ?? lastBlock?.after;
     if (!source) return true;
 
@@ -169,17 +173,18 @@ export class RewindableStream<Source extends BlockSource<Source>> {
     const minFrameCount = clock.bufferFrameCount + getFrameCount(BATCH_MARGIN_MS, this.sampleRate);
     const frameCount = Math.ceil(minFrameCount / BLOCK_FRAME_COUNT) * BLOCK_FRAME_COUNT;
     const batch: Batch<Source> = { frames: createStereoFrames(frameCount), blocks: [] };
+    let before = source;
     for (let offset = 0; offset < frameCount; offset += BLOCK_FRAME_COUNT) {
       const frameIndex = startFrameIndex + offset;
       const timeMs = getFrameTimeMs(clock, this.sampleRate, frameIndex);
       const frames = getBlockFrames(batch.frames, offset);
-      const before = batch.blocks.at(-1)?.after ?? source;
       const after = before.renderBlock(frames, timeMs);
       batch.blocks.push({ frameIndex, timeMs, frames, before, after });
       if (after.isFinished) {
         fadeOutFrames(frames);
         break;
       }
+      before = after;
     }
     return batch;
   }
