@@ -6,11 +6,15 @@ import { captureScreen, openScenario } from './capture';
 test('order list', async ({ page }) => {
   await openScenario(page, 'demo-library');
   await tapButton(page, 'Neon Harbour');
-  await tapButton(page, 'Insert position');
-  await captureScreen(page, 'order-insert');
-  await tapButton(page, 'Copy to new pattern');
-  await captureScreen(page, 'order-strip');
+  // A small phone has no room for the order strip.
+  if (test.info().project.name !== 'small-phone') {
+    await tapButton(page, 'Insert position');
+    await captureScreen(page, 'order-insert');
+    await tapButton(page, 'Close');
+  }
   await tapTab(page, 'Order');
+  await tapButton(page, 'Actions for position 00');
+  await tapButton(page, 'Copy to new pattern');
   await tapButton(page, 'Actions for position 01');
   await captureScreen(page, 'order-position-menu');
   await tapButton(page, 'Delete position');

@@ -5,6 +5,7 @@ export type EditErrorCode =
   | 'position-limit'
   | 'last-position'
   | 'no-free-effect-column'
+  | 'vblank-timing'
   | 'invalid-interpolation'
   | 'invalid-sample-number';
 

@@ -3,7 +3,7 @@ import { Effect } from '../mod-format/Effect';
 import { type Cell, EMPTY_CELL, type Module, type Pattern, type Row } from '../mod-format/Module';
 import { type CellAddress, type CellRange, createCellRange } from './cellRange';
 
-export type EffectColumn = Pick<Cell, 'effect' | 'parameter'>;
+type EffectColumn = Pick<Cell, 'effect' | 'parameter'>;
 
 export const NO_EFFECT: EffectColumn = { effect: 0, parameter: 0 };
 
@@ -11,7 +11,7 @@ export const NO_EFFECT: EffectColumn = { effect: 0, parameter: 0 };
 export const NOTE_OFF_CELL: Cell = { ...EMPTY_CELL, effect: Effect.SetVolume };
 
 /** The offsets count from the first row and the first channel of the mapped range. */
-export type CellMapper = (cell: Cell, rowOffset: number, channelOffset: number) => Cell;
+type CellMapper = (cell: Cell, rowOffset: number, channelOffset: number) => Cell;
 
 function areCellsEqual(first: Cell, second: Cell): boolean {
   return (

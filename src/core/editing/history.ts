@@ -7,7 +7,7 @@ export type History<Snapshot> = Readonly<{
   mergeKey?: unknown;
 }>;
 
-export type HistoryStep<Snapshot> = { history: History<Snapshot>; snapshot: Snapshot };
+type HistoryStep<Snapshot> = { history: History<Snapshot>; snapshot: Snapshot };
 
 export const EMPTY_HISTORY: History<never> = { undoStack: [], redoStack: [] };
 

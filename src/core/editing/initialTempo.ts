@@ -1,7 +1,15 @@
-import { createRange } from '../common/numbers';
+import { assertIntegerInRange, createRange } from '../common/numbers';
 import { Effect } from '../mod-format/Effect';
 import { type Cell, hasEffect, type Module, type Row } from '../mod-format/Module';
-import { getInitialTempo, MIN_BPM, MIN_SPEED, type Tempo } from '../mod-format/tempo';
+import {
+  getInitialTempo,
+  MAX_BPM,
+  MAX_SPEED,
+  MIN_BPM,
+  MIN_SPEED,
+  type Tempo,
+} from '../mod-format/tempo';
+import { getSongTiming } from '../playback/songTiming';
 import { updateCell, updatePattern } from './cells';
 import { EditError } from './EditError';
 import { findEffectParameters, mapEffectParameters } from './songEffects';
@@ -13,9 +21,11 @@ const TEMPO_FIELDS: readonly TempoField[] = ['bpm', 'speed'];
 /**
  * Writes `tempo` as `Fxx` into row 0 of position 0. Where the song has a single BPM or speed, every
  * `Fxx` that repeats it changes too: copies of row 0 would otherwise restore the old value.
- * Throws `EditError` when that row has no free effect column.
+ * Throws `EditError` when that row has no free effect column, and for the BPM of a VBlank song.
  */
 export function setInitialTempo(module: Module, tempo: Tempo): Module {
+  assertIntegerInRange('bpm', tempo.bpm, MIN_BPM, MAX_BPM);
+  assertIntegerInRange('speed', tempo.speed, MIN_SPEED, MAX_SPEED);
   const previousTempo = getInitialTempo(module);
   let editedModule = module;
   for (const field of TEMPO_FIELDS) {
@@ -25,6 +35,8 @@ export function setInitialTempo(module: Module, tempo: Tempo): Module {
       editedModule = mapEffectParameters(editedModule, Effect.SetTempo, (parameter) =>
         parameter === previousValue ? value : parameter,
       );
+    } else if (field === 'bpm' && getSongTiming(module).isVBlank) {
+      throw new EditError('vblank-timing', `bpm ${value} cannot be set in a VBlank-timed song`);
     }
     editedModule = writeTempoEffect(editedModule, field, value);
   }

@@ -8,7 +8,7 @@ import {
   getTickSeconds,
 } from '../playback/SongFlow';
 
-export type QuantizedRow = {
+type QuantizedRow = {
   patternIndex: number;
   rowIndex: number;
   /** The time until playback reaches the row; negative when the row has already started. */

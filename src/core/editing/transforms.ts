@@ -17,7 +17,7 @@ const VOLUME_SLIDE_EFFECTS: readonly number[] = [
   Effect.VolumeSlide,
 ];
 
-export type Transposition = {
+type Transposition = {
   pattern: Pattern;
   /** The notes left unchanged because the result would be outside C-1..B-3. */
   skippedNoteCount: number;

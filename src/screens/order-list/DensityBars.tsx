@@ -10,6 +10,7 @@ const HEIGHT = 30;
 const SEGMENT_COUNTS = [16, 8, 4, 2];
 const MIN_BAR_PITCH = 5;
 const MAX_BAR_WIDTH = 6;
+const BAR_WIDTH_RATIO = 0.7;
 
 type Props = { pattern: Pattern; width: number };
 
@@ -21,7 +22,10 @@ export const DensityBars = memo(function DensityBars({ pattern, width }: Props):
   const segmentCount =
     SEGMENT_COUNTS.find((count) => channelWidth / (count + 1) >= MIN_BAR_PITCH) ?? 1;
   const barPitch = channelWidth / (segmentCount + 1);
-  const barWidth = segmentCount === 1 ? MAX_BAR_WIDTH : Math.min(barPitch * 0.75, MAX_BAR_WIDTH);
+  const barWidth = Math.min(
+    (segmentCount === 1 ? channelWidth : barPitch) * BAR_WIDTH_RATIO,
+    MAX_BAR_WIDTH,
+  );
   const densities = getNoteDensities(pattern, segmentCount);
 
   function createBarsPath(channelDensities: number[], channelIndex: number): string {

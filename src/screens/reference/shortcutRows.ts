@@ -26,7 +26,7 @@ const LABEL_BY_CODE: Record<string, string | undefined> = {
 
 /** `alternatives` has one list of key labels per binding of the command. */
 export type ShortcutRow = { label: string; alternatives: string[][] };
-export type ShortcutGroup = { title: string; rows: ShortcutRow[] };
+type ShortcutGroup = { title: string; rows: ShortcutRow[] };
 
 export function formatKeyCode(code: string): string {
   return LABEL_BY_CODE[code] ?? code.replace(/^(Key|Digit)/, '');

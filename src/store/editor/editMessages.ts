@@ -16,6 +16,10 @@ export const EDIT_ERROR_MESSAGES: Record<EditErrorCode, Pick<Toast, 'message' | 
     message: 'Row 00 has no free effect column',
     detail: 'BPM and speed are stored in the first row of the song. Clear an effect there first.',
   },
+  'vblank-timing': {
+    message: 'This module has no BPM to change',
+    detail: 'It comes from an early tracker, in which every F effect sets the speed.',
+  },
   'invalid-interpolation': {
     message: 'Nothing to interpolate',
     detail: 'Select three or more rows with the same effect in the first and the last.',

@@ -37,6 +37,14 @@ test('an edit that changes nothing is no step', () => {
   expect(stores.document.getState().songHistory.undoStack).toEqual([]);
 });
 
+test('undo shows the pattern that it changes', () => {
+  const { editor, getState } = createEditorStores({ patterns: [{}, {}] });
+  editor.enterNoteOff();
+  editor.selectPosition(1);
+  editor.undoEdit();
+  expect(getState()).toMatchObject({ position: 0, patternIndex: 0 });
+});
+
 test('undoing a note keeps a sample that was recorded later', () => {
   const { stores, editor, playNote, getModule } = createEditorStores();
   const sample = buildSample();

@@ -58,6 +58,12 @@ test('a tempo change is refused with a message when row 0 has no free effect col
   expect(getToast().message).toBe('Row 00 has no free effect column');
 });
 
+test('a BPM change is refused in a song whose F20 is a speed', () => {
+  const patterns = [{ 1: '--- -- F20', 2: '--- -- F06' }];
+  const { getToast } = createEditorAtTempo({ patterns, orders: new Array(20).fill(0) });
+  expect(getToast().message).toBe('This module has no BPM to change');
+});
+
 test('a reordering that would lose the tempo is refused with a message', () => {
   const { editor, getModule, getToast } = createEditorAtTempo({ patterns: [{}, { 0: FULL_ROW }] });
   editor.movePosition(1, 0);

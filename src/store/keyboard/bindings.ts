@@ -10,7 +10,7 @@ export type KeyboardLayout = Settings['keyboardLayout'];
  * A command, then one shortcut per action. A shortcut is its modifiers in the order Primary, Alt,
  * Shift, then a key code. Primary is Command or Control.
  */
-export type Binding = readonly [KeyCommand, ...string[]];
+type Binding = readonly [KeyCommand, ...string[]];
 
 /** Bindings by the title of their group in the reference sheet. */
 type BindingTable = Readonly<Record<'General' | 'Move' | 'Edit' | 'Blocks', readonly Binding[]>>;
