@@ -90,6 +90,17 @@ describe('with a saved device', () => {
     expect(screen.getByText(/Requested action not taken/)).toBeOnTheScreen();
   });
 
+  test('5 s without an answer sets the state to offline, and Retry reconnects', async () => {
+    await openBrowser();
+    computer.isOffline = true;
+    await pressButton('Refresh');
+    await advanceTime(5000);
+    expect(screen.getByText('Offline')).toBeOnTheScreen();
+    computer.isOffline = false;
+    await pressButton('Retry');
+    expect(screen.getByText('Online')).toBeOnTheScreen();
+  });
+
   test('a wrong password leads to Device Setup, and the right one connects', async () => {
     computer.password = FAKE_RETRO_PASSWORD;
     await openBrowser();

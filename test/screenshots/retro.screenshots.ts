@@ -97,6 +97,12 @@ test('password', async ({ page }) => {
   await captureScreen(page, 'retro-remote-control-off');
 });
 
+test('refusal in a large directory', async ({ page }) => {
+  await openBrowser(page, 'c64-large-directory', 'c64-refusing');
+  await tapButton(page, 'Play tune 0.sid');
+  await captureScreen(page, 'retro-refusal');
+});
+
 test('local network denied', async ({ page }) => {
   await openBrowser(page, 'c64-online', 'local-network-denied');
   await captureScreen(page, 'retro-access-denied');

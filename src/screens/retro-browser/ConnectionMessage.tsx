@@ -54,7 +54,7 @@ export function ConnectionMessage({ onOpenSetup }: { onOpenSetup: () => void }):
     <StateMessage
       icon="desktop-outline"
       title="No C64 yet"
-      message="Connect an Ultimate 64 or Commodore 64 Ultimate to play your modules, run programs and mount disks on it."
+      message="Play modules, run programs and mount disks on an Ultimate 64 or Commodore 64 Ultimate."
     >
       <Button label="Set up device" icon="add" variant="primary" onPress={onOpenSetup} />
     </StateMessage>

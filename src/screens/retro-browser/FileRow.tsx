@@ -83,18 +83,32 @@ export function VolumeRow({ file: { path } }: Pick<Props, 'file'>): ReactNode {
 function CommandButtons({ file, onOpenMenu }: Props): ReactNode {
   const { isNarrow } = useLayout();
   const { commands, mountedDrives, isRemoteControlOff } = useFileCommands(file);
-  const isDisk = file.type === 'disk';
-  // A button per drive would leave no room for the name.
-  const shownCommands: FileCommand[] =
-    isNarrow && isDisk
-      ? [{ label: 'Mount', icon: 'save', onPress: () => onOpenMenu(file) }]
-      : commands;
-  return shownCommands.map(({ label, icon, drive, onPress }) => (
+  const name = getBaseName(file.path);
+  if (commands.length === 0) return null;
+
+  // One icon leaves room for the name. For a disk image it opens the menu, which has both drives.
+  if (isNarrow) {
+    const { label, icon, onPress }: FileCommand =
+      file.type === 'disk'
+        ? { label: 'Mount', icon: 'log-in-outline', onPress: () => onOpenMenu(file) }
+        : commands[0];
+    return (
+      <IconButton
+        icon={icon}
+        label={`${label} ${name}`}
+        shape="tool"
+        disabled={isRemoteControlOff}
+        onPress={onPress}
+      />
+    );
+  }
+
+  return commands.map(({ label, icon, drive, onPress }) => (
     <Button
       key={label}
       label={label}
-      aria-label={`${label} ${getBaseName(file.path)}`}
-      icon={isDisk ? undefined : icon}
+      aria-label={`${label} ${name}`}
+      icon={drive ? undefined : icon}
       shape="tool"
       variant={drive && mountedDrives.includes(drive) ? 'tinted' : 'secondary'}
       disabled={isRemoteControlOff}

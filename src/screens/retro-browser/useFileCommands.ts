@@ -1,8 +1,7 @@
 import type { IconName } from '../../components/Icon';
 import { useActions, useAppStore } from '../../hooks/useAppStore';
 import type { RemoteFile } from '../../services/retro/RemoteFile';
-import { arePathsEqual } from '../../services/retro/remotePaths';
-import { type Drive, DRIVES } from '../../services/retro/RetroLink';
+import { type Drive, DRIVES, getMountedDrives } from '../../services/retro/RetroLink';
 
 export type FileCommand = { label: string; icon: IconName; drive?: Drive; onPress: () => void };
 
@@ -40,7 +39,7 @@ export function useFileCommands({ path, type }: RemoteFile): FileCommands {
 
   return {
     commands: getCommands(),
-    mountedDrives: DRIVES.filter((drive) => arePathsEqual(mountedImages?.[drive] ?? '', path)),
+    mountedDrives: getMountedDrives(mountedImages, path),
     isRemoteControlOff: mountedImages === null,
   };
 }

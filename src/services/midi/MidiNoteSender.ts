@@ -16,7 +16,7 @@ import type { MidiPort } from './MidiPort';
 export const MAX_EARLY_DELIVERY_MS = 20;
 
 /** A message can still be queued this long after its time, so that a flush discards it. */
-export const MAX_LATE_DELIVERY_MS = 100;
+const MAX_LATE_DELIVERY_MS = 100;
 
 type ScheduledNote = MidiNote & {
   trackIndex: number;

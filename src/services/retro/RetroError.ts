@@ -14,6 +14,7 @@ export type RetroErrorCode =
   | 'listing-too-large'
   | 'empty-file'
   | 'is-directory'
+  | 'is-mounted'
   | 'wrong-file-type'
   | 'invalid-name'
   | 'invalid-password';

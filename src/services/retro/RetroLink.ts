@@ -1,5 +1,6 @@
 import type { JobOptions } from '../jobs/runSlicedJob';
 import type { RemoteFile } from './RemoteFile';
+import { arePathsEqual } from './remotePaths';
 
 export const DEFAULT_FTP_PORT = 21;
 
@@ -11,6 +12,11 @@ export type Drive = (typeof DRIVES)[number];
 
 /** The path of the disk image in each drive, as the device reports it; null for an empty drive. */
 export type MountedImages = Record<Drive, string | null>;
+
+/** Returns the drives that hold the disk image at `path`. */
+export function getMountedDrives(mountedImages: MountedImages | null, path: string): Drive[] {
+  return DRIVES.filter((drive) => arePathsEqual(mountedImages?.[drive] ?? '', path));
+}
 
 export type DeviceStatus = {
   /** Such as `Ultimate 64`; null when the server does not name itself. */

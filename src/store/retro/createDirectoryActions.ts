@@ -18,10 +18,7 @@ export const INITIAL_DIRECTORY_STATE = {
 } satisfies Partial<RetroData>;
 
 /** Reads a directory into `listings`. Rejects as `RetroLink.list` does. */
-export async function updateListing(
-  { store, services }: RetroContext,
-  path: string,
-): Promise<void> {
+async function updateListing({ store, services }: RetroContext, path: string): Promise<void> {
   const files = sortFiles(await services.retroLink.list(path));
   store.setState(({ listings }) => ({ listings: { ...listings, [path]: files } }));
 }

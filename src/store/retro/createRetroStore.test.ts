@@ -114,6 +114,12 @@ describe('drives', () => {
     expect(getState().mountedImages).toEqual({ A: null, B: null });
   });
 
+  test('a mounted disk image is not replaced', async () => {
+    await getState().mountImage('A', DISK_PATH);
+    await uploadFiles({ 'side.d64': NEW_BYTES });
+    expect(getToast().detail).toContain('Eject it first');
+  });
+
   test('a command detects that remote control was switched off', async () => {
     computer.isRemoteControlOn = false;
     await getState().mountImage('A', DISK_PATH);

@@ -7,6 +7,8 @@ import {
   getBaseName,
   joinPath,
 } from '../../services/retro/remotePaths';
+import { RetroError } from '../../services/retro/RetroError';
+import { getMountedDrives } from '../../services/retro/RetroLink';
 import { assertUploadSize } from '../../services/retro/retroRules';
 import { type ExternalFile, shareBytes } from '../../services/storage/FileExchange';
 import { describeLibraryError } from '../library/libraryMessages';
@@ -48,7 +50,11 @@ export function createTransferActions(context: RetroContext): TransferActions {
     }
   }
 
-  function confirmReplacement(path: string): Promise<boolean> {
+  async function confirmReplacement(path: string): Promise<boolean> {
+    // The drive writes its changes back to the file that it mounted.
+    if (getMountedDrives(store.getState().mountedImages, path).length > 0) {
+      throw new RetroError('is-mounted', `path must not be mounted, got ${path}`);
+    }
     store.setState({ conflictingName: getBaseName(path) });
     return new Promise((resolve) => (onConflictResolved = resolve));
   }
@@ -68,6 +74,8 @@ export function createTransferActions(context: RetroContext): TransferActions {
         if (hasConflict && !(await confirmReplacement(path))) continue;
         await uploadSource(source, path);
         uploadedPaths.push(path);
+        // A cancellation that came too late for this file still applies to the others.
+        if (abortController.signal.aborted) break;
       }
       showUploadedToast(uploadedPaths);
     } catch (error) {

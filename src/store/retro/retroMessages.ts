@@ -24,6 +24,7 @@ export const RETRO_MESSAGES: Record<RetroErrorCode, string> = {
   'listing-too-large': 'It holds too many files to show.',
   'empty-file': 'The file is empty.',
   'is-directory': 'A folder here already has this name.',
+  'is-mounted': 'The disk image with this name is in a drive. Eject it first.',
   'wrong-file-type': 'The C64 can’t do that with this type of file.',
   'invalid-name': 'The name has characters that the C64 can’t use.',
   'invalid-password': 'The password has characters that the C64 can’t use.',

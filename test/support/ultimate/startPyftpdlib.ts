@@ -9,7 +9,7 @@ import { UltimateLink } from '../../../src/services/retro/UltimateLink';
 import { createLoopbackSocket, listenOnLoopback, LOOPBACK_HOST } from './loopback';
 
 /** Debian installs python3-pyftpdlib for the system interpreter only. */
-export const PYTHON_PATH = process.env.PYTHON ?? '/usr/bin/python3';
+const PYTHON_PATH = process.env.PYTHON ?? '/usr/bin/python3';
 
 const SERVER_SCRIPT = `
 import logging, sys
