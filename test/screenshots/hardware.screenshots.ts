@@ -8,7 +8,7 @@ async function openHardware(page, ...scenarioNames) {
   await tapTab(page, 'Hardware');
 }
 
-async function checkSamples(page, ...names) {
+async function toggleSamples(page, ...names) {
   for (const name of names) await getControl(page, 'checkbox', name).tap();
 }
 
@@ -28,11 +28,21 @@ async function captureOptions(page, buttonName, captureName, interact = async ()
   if (isPhone) await tapButton(page, 'Close');
 }
 
+/** A throttled CPU keeps the job running until it is captured and cancelled. */
+async function captureRunningJob(page, startButtonName, captureName, cancelButtonName) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setCPUThrottlingRate', { rate: 20 });
+  await tapButton(page, startButtonName);
+  await captureScreen(page, captureName);
+  await tapButton(page, cancelButtonName);
+  await session.send('Emulation.setCPUThrottlingRate', { rate: 1 });
+}
+
 test('sampler and synth', async ({ page }) => {
   await openHardware(page, 'demo-library', 'low-volume');
   await getControl(page, 'checkbox', '01 Kick').waitFor();
   await captureScreen(page, 'hardware-start');
-  await checkSamples(page, '01 Kick', '02 Snare', '03 Closed hat');
+  await toggleSamples(page, '01 Kick', '02 Snare', '03 Closed hat');
   await captureOptions(page, 'Slot 0', 'hardware-options', async () => {
     await tapButton(page, 'Target slot');
     await page.getByLabel('Slot number').fill('5');
@@ -70,7 +80,14 @@ test('limits', async ({ page }) => {
   await captureScreen(page, 'hardware-no-notes');
   await tapTab(page, 'Samples');
   await chooseModule(page, 'Harbour field sounds');
-  await checkSamples(page, '01 Bell buoy at night, 1');
+  await tapButton(page, 'Select all');
+  await captureScreen(page, 'hardware-refused');
+  await toggleSamples(page, '16 Bell buoy at night, 16');
+  await captureRunningJob(page, 'Send', 'hardware-queued', 'Cancel transfer');
+  await page.getByText('Nothing was sent to the volca.').waitFor();
+  await tapButton(page, 'Select all');
+  await tapButton(page, 'Select none');
+  await toggleSamples(page, '01 Bell buoy at night, 1');
   await tapButton(page, 'Send');
   await getControl(page, 'button', 'Retry').waitFor();
   await captureScreen(page, 'hardware-failed');
@@ -79,9 +96,6 @@ test('limits', async ({ page }) => {
   await tapTab(page, 'Synth · NTS-1');
   await tapButton(page, 'Preview Bell buoy at night, 1');
   await captureScreen(page, 'hardware-synth-long');
-  await tapTab(page, 'Sampler · volca sample');
-  await tapButton(page, 'Select all');
-  await captureScreen(page, 'hardware-refused');
 });
 
 test('empty library', async ({ page }) => {
@@ -94,12 +108,7 @@ test('sharing and an unavailable module', async ({ page }) => {
   await tapButton(page, 'Options for Kitchen Breaks');
   await tapButton(page, 'Share');
   await captureScreen(page, 'share-sheet');
-  // A throttled CPU keeps the export running through both captures.
-  const session = await page.context().newCDPSession(page);
-  await session.send('Emulation.setCPUThrottlingRate', { rate: 20 });
-  await tapButton(page, 'Export song as WAV');
-  await captureScreen(page, 'share-progress');
-  await session.send('Emulation.setCPUThrottlingRate', { rate: 1 });
+  await captureRunningJob(page, 'Export song as WAV', 'share-progress', 'Cancel');
   await tapTab(page, 'Hardware');
   await chooseModule(page, 'Night Bus');
   await captureScreen(page, 'hardware-unavailable');

@@ -11,7 +11,7 @@ const GENERATORS = {
   alternating: (index: number) => (index % 4096 < 2048 ? getNoise(index) : getTriangle(index)),
 };
 
-export type WaveformName = keyof typeof GENERATORS;
+type WaveformName = keyof typeof GENERATORS;
 
 /** `triangle` compresses in predicted mode, `decay` in direct mode, and `noise` not at all. */
 export function generateWaveform(name: WaveformName, frameCount: number): Int8Array {

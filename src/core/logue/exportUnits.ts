@@ -5,7 +5,7 @@ import type { Sample } from '../mod-format/Module';
 import { createUnitFile, type SynthModel } from './createUnitFile';
 import { type FitMethod, fitSample } from './fitSample';
 
-export type UnitOptions = Readonly<{ synthModel: SynthModel; fitMethod: FitMethod }>;
+type UnitOptions = Readonly<{ synthModel: SynthModel; fitMethod: FitMethod }>;
 
 export function* exportUnit(sample: Sample, options: UnitOptions): Job<Uint8Array> {
   const fittedSample = yield* fitSample(sample, options.fitMethod);

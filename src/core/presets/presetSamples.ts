@@ -20,7 +20,7 @@ import {
 } from './tonalSounds';
 
 export const PRESET_CATEGORIES = ['Drums', 'Basses', 'Leads', 'Pads'] as const;
-export type PresetCategory = (typeof PRESET_CATEGORIES)[number];
+type PresetCategory = (typeof PRESET_CATEGORIES)[number];
 
 export type PresetSample = Readonly<{
   name: string;

@@ -7,7 +7,7 @@ export const CHUNK_HEADER_LENGTH = 6;
 
 const ChunkMode = { Direct: 0x0000, Predicted: 0x4000, Raw: 0xe000 } as const;
 
-export type BitDepth = 8 | 16;
+type BitDepth = 8 | 16;
 
 export type CompressedSample = Readonly<{
   bitDepth: BitDepth;

@@ -6,7 +6,7 @@ const WIDTH_TABLE_LENGTH = 4;
 
 export const SELECTOR_WIDTH = 2;
 
-export type FieldWidths = {
+type FieldWidths = {
   /** The four widths below the bit depth that the chunk can use, ascending. */
   widthTable: number[];
   /** The width of each residual in bits. */

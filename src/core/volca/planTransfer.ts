@@ -15,21 +15,21 @@ export const SAMPLER_LIMITS: Record<SamplerModel, { slotCount: number; subsector
 
 export const SUBSECTOR_SIZE = 4096;
 
-export type PatternRequest = Readonly<{
+type PatternRequest = Readonly<{
   mapping: PatternMapping;
   /** 0..9. */
   firstPatternSlot: number;
   includesSamples: boolean;
 }>;
 
-export type TransferRequest = Readonly<{
+type TransferRequest = Readonly<{
   samples: Module['samples'];
   model: SamplerModel;
   firstSlot: number;
   content: Readonly<{ sampleNumbers: readonly number[] }> | PatternRequest;
 }>;
 
-export type TransferRefusal =
+type TransferRefusal =
   | 'noSamples'
   | 'noNotes'
   | 'emptySample'

@@ -16,6 +16,7 @@ import { TransferCard } from './TransferCard';
 export function ExportPanes({ entry }: { entry: LibraryEntry }): ReactNode {
   const { isWide, isNarrow, isShort } = useLayout();
   const target = useAppStore('hardware', (state) => state.target);
+  const hasModule = useAppStore('hardware', (state) => state.module !== null);
   const { loadModule, leaveScreen } = useActions('hardware');
 
   useFocusEffect(
@@ -27,7 +28,7 @@ export function ExportPanes({ entry }: { entry: LibraryEntry }): ReactNode {
 
   const ExportCard = target === 'synth' ? OscillatorCard : TransferCard;
   const exportCard = <ExportCard moduleName={entry.displayName} />;
-  const sourceCard = <SourceCard entry={entry} />;
+  const sourceCard = <SourceCard key={target} entry={entry} />;
 
   if (isNarrow) {
     return (
@@ -36,14 +37,14 @@ export function ExportPanes({ entry }: { entry: LibraryEntry }): ReactNode {
           <GuideCard />
           {sourceCard}
         </ScrollingPane>
-        <View>{exportCard}</View>
+        {hasModule && <View>{exportCard}</View>}
       </>
     );
   }
   if (isShort) {
     return (
       <View style={[styles.row, styles.fill]}>
-        <ScrollingPane>{sourceCard}</ScrollingPane>
+        <ScrollingPane key={target}>{sourceCard}</ScrollingPane>
         <ScrollingPane>
           {exportCard}
           <GuideCard />
@@ -56,13 +57,15 @@ export function ExportPanes({ entry }: { entry: LibraryEntry }): ReactNode {
       <View style={[styles.row, styles.fill]}>
         {sourceCard}
         <View style={styles.sidePane}>
-          <ScrollingPane>
+          <ScrollView
+            style={styles.setupPane}
+            contentContainerStyle={styles.paneContent}
+            alwaysBounceVertical={false}
+          >
             <GuideCard />
-            <View>
-              <OptionsCard />
-            </View>
-            {exportCard}
-          </ScrollingPane>
+            <OptionsCard />
+          </ScrollView>
+          {exportCard}
         </View>
       </View>
     );
@@ -97,7 +100,8 @@ function ScrollingPane({ children }: { children: ReactNode }): ReactNode {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row', gap: SPACING.md },
-  sidePane: { width: 380 },
+  sidePane: { width: 380, gap: SPACING.md },
+  setupPane: { flexGrow: 0, borderRadius: RADIUS.card },
   pane: { flex: 1, borderRadius: RADIUS.card },
   paneContent: { flexGrow: 1, gap: SPACING.md },
 });

@@ -13,6 +13,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { isCableRoute } from '../../store/hardware/HardwareState';
 import { usePalette } from '../../theme/ThemeProvider';
 import { SPACING } from '../../theme/tokens';
+import { useIsPhoneLayout } from './useIsPhoneLayout';
 
 type Guide = { icon: IconName; title: string; message: string };
 
@@ -35,6 +36,7 @@ const CABLE_WIDTH = 3;
 export function GuideCard(): ReactNode {
   const palette = usePalette();
   const { isWide } = useLayout();
+  const isPhoneLayout = useIsPhoneLayout();
   const isSynth = useAppStore('hardware', (state) => state.target === 'synth');
   const isPattern = useAppStore('hardware', (state) => state.mapping !== null);
   const hasCable = useAppStore('hardware', (state) => isCableRoute(state.outputRoute));
@@ -44,7 +46,11 @@ export function GuideCard(): ReactNode {
   if (!isWide || isPattern) {
     return (
       <Card style={styles.compactCard}>
-        <ListRow icon={isSynth ? icon : 'hardware-chip-outline'} title={title} subtitle={message} />
+        <ListRow
+          icon={isPhoneLayout ? undefined : 'hardware-chip-outline'}
+          title={title}
+          subtitle={message}
+        />
       </Card>
     );
   }

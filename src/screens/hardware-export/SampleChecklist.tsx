@@ -81,6 +81,7 @@ const SampleRow = memo(function SampleRow({ sample, sampleNumber }: RowProps): R
   );
   const { toggleSample } = useActions('hardware');
   const isChecked = slot !== null;
+  const hasSlotBadge = isChecked && !isSynth;
   const isTooLong = isSynth && exceedsCapacity(sample);
 
   return (
@@ -102,9 +103,9 @@ const SampleRow = memo(function SampleRow({ sample, sampleNumber }: RowProps): R
         }
         trailing={
           <>
-            {isChecked && !isSynth && <Badge label={`Slot ${slot}`} />}
+            {hasSlotBadge && <Badge label={`Slot ${slot}`} />}
             {status && <StatusBadge status={status} />}
-            {!(isPhoneLayout && status) && (
+            {!(isPhoneLayout && (hasSlotBadge || status)) && (
               <SampleThumbnail
                 sample={sample}
                 width={isPhoneLayout ? 48 : 90}

@@ -57,7 +57,7 @@ export function describeReplacement({ items }: TransferPlan): string {
     samples.length > 0 && formatRange('slot', samples[0].slot, samples.length),
     patterns.length > 0 && formatRange('pattern', patterns[0].slot + 1, patterns.length),
   ];
-  return `Replaces ${ranges.filter(Boolean).join(' and ')}`;
+  return `Replaces ${ranges.filter(Boolean).join(', ')}`;
 }
 
 export function describeRefusal({ plan, samplerModel }: HardwareState): string | undefined {

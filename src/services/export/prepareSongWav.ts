@@ -8,7 +8,7 @@ import { appendWav, type FileContent } from './FileContent';
 const SAMPLE_RATE = 44_100;
 const CHANNEL_COUNT = 2;
 
-export type SongWavOptions = Omit<RenderOptions, 'sampleRate'> & { maxDurationSeconds: number };
+type SongWavOptions = Omit<RenderOptions, 'sampleRate'> & { maxDurationSeconds: number };
 
 export type SongWav = {
   content: FileContent;

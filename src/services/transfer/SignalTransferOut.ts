@@ -11,7 +11,7 @@ import type { FileExchange } from '../storage/FileExchange';
 import type { TransferJob, TransferOut } from './TransferOut';
 
 /** Plays a WAV file to its end. Rejects with `CancellationError` or `TransferError`. */
-export type PlayFile = (uri: string, options: Required<JobOptions>) => Promise<void>;
+type PlayFile = (uri: string, options: Required<JobOptions>) => Promise<void>;
 
 export function createSignalWav(items: readonly EncodedItem[]): FileContent {
   const { frameCount } = getSignalTiming(items);

@@ -23,7 +23,7 @@ const MAX_WAV_MINUTES = MAX_DURATION_SECONDS / 60;
 const MODULE_MIME_TYPE = 'audio/x-mod';
 
 /** The whole song, or one pattern of it. */
-export type ExportSource = Readonly<{ module: Module; name: string; patternIndex?: number }>;
+type ExportSource = Readonly<{ module: Module; name: string; patternIndex?: number }>;
 
 export type AudioExportState = {
   /** The file that is being written. `progress` is 0..1, in whole percents. */

@@ -52,6 +52,14 @@ test('the duration shown before sending is that of the signal', async () => {
   expect(services.transferOut.sentSignals[0].length / 176_400).toBeCloseTo(durationSeconds);
 });
 
+test('the duration is still measured after a job is cancelled early', async () => {
+  getState().toggleSample(1);
+  getState().requestTransfer();
+  getState().stopTransfer('cancelled');
+  await jest.advanceTimersByTimeAsync(0);
+  expect(getState().timing.itemEndProgress).toHaveLength(2);
+});
+
 test('a transfer stops the song and silences other apps', async () => {
   stores.playback.getState().playModule(moduleId, MODULE);
   await sendFor(500);
@@ -115,6 +123,12 @@ test('full storage fails the job with its cause', async () => {
   services.transferOut.fileExchange.isDiskFull = true;
   await sendFor(0);
   expect(getState().job.failure).toBe('storageFailed');
+});
+
+test('a refusing player fails the job with its cause', async () => {
+  services.transferOut.isRefusing = true;
+  await sendFor(0);
+  expect(getState().job.failure).toBe('playbackFailed');
 });
 
 test('the options are locked during a transfer', async () => {

@@ -167,6 +167,11 @@ export function createHardwareStore(dependencies: Dependencies): HardwareStore {
   document.subscribe(({ moduleId }, previous) => {
     if (moduleId && moduleId !== previous.moduleId) store.getState().selectModule(moduleId);
   });
+  // A job compresses the same samples, so measuring pauses while one runs.
+  store.subscribe((state, previous) => {
+    if (isJobActive(state)) timingController.abort();
+    else if (isJobActive(previous) && !state.timing) void measurePlan(state.plan);
+  });
   void modelsRecord.readFields().then(updatePlan);
   return store;
 }

@@ -36,6 +36,12 @@ export function createTransferActions(
     setState(({ job }) => ({ job: job && { ...job, ...changes } }));
   }
 
+  /** Whole percents, so that the screen does not render once per slice. */
+  function updateRenderProgress(exactProgress: number): void {
+    const renderProgress = Math.floor(exactProgress * 100) / 100;
+    if (renderProgress !== getState().job?.renderProgress) updateJob({ renderProgress });
+  }
+
   function finishJob(changes: Partial<HardwareJob>): void {
     for (const cleanUp of cleanupCallbacks.splice(0)) cleanUp();
     updateJob(changes);
@@ -70,15 +76,15 @@ export function createTransferActions(
   async function runJob(signal: AbortSignal): Promise<void> {
     try {
       guardOutput();
-      const items = await runSlicedJob(encodeItems(getState().plan.items), { signal });
+      const items = await runSlicedJob(encodeItems(getState().plan.items), {
+        signal,
+        onProgress: (progress) => updateRenderProgress(progress / 2),
+      });
       throwIfCancelled(signal);
       setState({ timing: getSignalTiming(items) });
       await transferOut.send({
         items,
-        onRenderProgress(exactProgress) {
-          const renderProgress = Math.floor(exactProgress * 100) / 100;
-          if (renderProgress !== getState().job?.renderProgress) updateJob({ renderProgress });
-        },
+        onRenderProgress: (progress) => updateRenderProgress((1 + progress) / 2),
         onSendProgress: (progress) => updateJob({ status: 'sending', progress }),
       });
       throwIfCancelled(signal);
