@@ -131,7 +131,9 @@ function writeOutput(mixer: Mixer, { left, right }: StereoFrames): void {
   const frameCount = left.length;
   let [leftLevel, rightLevel, leftSmoothed, rightSmoothed] = mixer.levels;
 
-  for (let frame = 0; frame < frameCount; frame++) {
+  // A block is never empty, and Hermes compiles a `for` loop to more instructions.
+  let frame = 0;
+  do {
     const center = centerBus[frame];
     leftLevel = leftLevel * feedback + (leftBus[frame] + center);
     rightLevel = rightLevel * feedback + (rightBus[frame] + center);
@@ -140,6 +142,6 @@ function writeOutput(mixer: Mixer, { left, right }: StereoFrames): void {
     const shift = (rightSmoothed - leftSmoothed) * crossfeed;
     left[frame] = leftSmoothed + shift;
     right[frame] = rightSmoothed - shift;
-  }
+  } while (++frame < frameCount);
   mixer.levels = [leftLevel, rightLevel, leftSmoothed, rightSmoothed].map(flushToZero);
 }

@@ -3,7 +3,7 @@ import { MAX_VOLUME } from '../mod-format/Module';
 import { getPeriodNote } from '../mod-format/notes';
 import type { Sequencer } from './Sequencer';
 
-export type ChannelNote = Readonly<{ note: number; volume: number }>;
+type ChannelNote = Readonly<{ note: number; volume: number }>;
 
 /**
  * Returns the note that a channel holds after the latest tick, or null while it is silent. An empty

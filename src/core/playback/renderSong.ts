@@ -28,7 +28,7 @@ export type RenderOptions = {
   channelIndices?: readonly number[];
 };
 
-export type SongRender = {
+type SongRender = {
   frameCount: number;
   /** Consecutive stereo blocks of a few milliseconds of work each, rendered on demand. */
   blocks: Iterable<PcmAudio>;

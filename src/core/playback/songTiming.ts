@@ -23,7 +23,7 @@ type RowTiming = Readonly<{
   rowStartSeconds: ReadonlyMap<number, number>;
 }>;
 
-export type SongTiming = RowTiming & Readonly<{ isVBlank: boolean }>;
+type SongTiming = RowTiming & Readonly<{ isVBlank: boolean }>;
 
 const timingCache = new WeakMap<Module, SongTiming>();
 

@@ -72,9 +72,10 @@ function addByteSteps(
   let value = previousValue;
 
   for (let index = startIndex, time = startTime; index < endIndex; index++, time += interval) {
-    const change = data[index] - value;
+    const nextValue = data[index];
+    const change = nextValue - value;
+    value = nextValue;
     if (change === 0) continue;
-    value += change;
 
     const frame = time >> fractionBitCount;
     const fraction = time * framesPerUnit - frame;

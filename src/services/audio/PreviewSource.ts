@@ -31,7 +31,7 @@ export type PreviewNote = Readonly<{
 }>;
 
 /** One press of a key. Its identity names a voice, so `note` can change without a restart. */
-export type HeldNote = { note: PreviewNote };
+type HeldNote = { note: PreviewNote };
 
 /** Each block is rendered with the latest values. */
 export type PreviewControls = {
