@@ -100,6 +100,11 @@ describe('Sample Editor', () => {
     expect((await readSavedModule()).samples[0].data).toEqual(SAMPLE.data.slice(100, 300));
   });
 
+  test('the finetune slider is saved', async () => {
+    fireEvent(screen.getByLabelText('Finetune'), 'valueChange', 0);
+    expect((await readSavedModule()).samples[0].finetune).toBe(-8);
+  });
+
   test('a hardware key plays the sample with a playhead', async () => {
     act(() => services.hardwareKeyboard.pressKey('KeyQ'));
     expect(await measureOutputLevel()).toBeGreaterThan(0.05);

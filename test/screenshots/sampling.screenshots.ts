@@ -62,6 +62,7 @@ test('sample sources', async ({ page }) => {
   await tapButton(page, 'Import file');
   const buffer = Buffer.from('Not audio');
   await (await fileChooser).setFiles({ name: 'notes.txt', mimeType: 'text/plain', buffer });
+  await page.getByText('Could not import the file').waitFor();
   await captureScreen(page, 'sample-import-error');
   await tapButton(page, 'Paste from audio clipboard');
   await captureScreen(page, 'sample-truncated');

@@ -3,7 +3,6 @@ import { useWindowDimensions } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
-import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import type { SheetAction } from '../../components/overlays/ActionSheet';
 import { StateMessage } from '../../components/StateMessage';
@@ -45,7 +44,7 @@ export function EmptySlot({ onOpenSheet }: { onOpenSheet: OpenSheet }): ReactNod
               icon={icon}
               title={label}
               subtitle={description}
-              trailing={<Icon name="chevron-forward" size={16} color="textMuted" />}
+
               onPress={onPress}
             />
           </Fragment>

@@ -24,31 +24,49 @@ type Props = {
 /** Fills its parent with the editor of the current slot, without a header. */
 export function SampleEditor({ sidebarWidth = 0, onOpenSheet }: Props): ReactNode {
   const { sampleNumber, sample } = useCurrentSample();
-  const { isShort } = useLayout();
-  const isCompact = useWindowDimensions().width - sidebarWidth < REGULAR_MIN_WIDTH || isShort;
+  const { isShort, isNarrow } = useLayout();
+  const hasSideTools = isShort && !isNarrow;
+  const isCompact = useWindowDimensions().width - sidebarWidth < REGULAR_MIN_WIDTH || hasSideTools;
   if (sample.data.length === 0) return <EmptySlot onOpenSheet={onOpenSheet} />;
 
   const waveform = (
     <Waveform key={sampleNumber} sample={sample} onPressLoopHandle={() => onOpenSheet('loop')} />
   );
-  return (
-    <View style={styles.column}>
+  const tools = (
+    <>
+      <EditTiles isCompact={isCompact} onOpenSheet={onOpenSheet} />
+      <SampleProperties
+        key={sampleNumber}
+        sample={sample}
+        isCompact={isCompact}
+        style={hasSideTools && styles.sideProperties}
+      />
+    </>
+  );
+
+  if (hasSideTools) {
+    return (
       <View style={styles.row}>
-        {isShort && <View style={styles.column}>{waveform}</View>}
+        <View style={styles.column}>
+          {waveform}
+          <SamplePiano />
+        </View>
         <ScrollView
-          style={isShort && styles.sideTools}
+          style={styles.sideTools}
           contentContainerStyle={styles.scrollContent}
-          alwaysBounceVertical={false}
+          bounces={false}
         >
-          {!isShort && waveform}
-          <EditTiles isCompact={isCompact} onOpenSheet={onOpenSheet} />
-          <SampleProperties
-            key={`properties-${sampleNumber}`}
-            sample={sample}
-            isCompact={isCompact}
-          />
+          {tools}
         </ScrollView>
       </View>
+    );
+  }
+  return (
+    <View style={styles.column}>
+      <ScrollView contentContainerStyle={styles.scrollContent} bounces={false}>
+        {waveform}
+        {tools}
+      </ScrollView>
       <SamplePiano />
     </View>
   );
@@ -57,6 +75,7 @@ export function SampleEditor({ sidebarWidth = 0, onOpenSheet }: Props): ReactNod
 const styles = StyleSheet.create({
   column: { flex: 1, gap: SPACING.sm },
   row: { flex: 1, flexDirection: 'row', gap: SPACING.sm },
-  sideTools: { flexGrow: 0, width: 316 },
+  sideTools: { flexGrow: 0, width: 324 },
+  sideProperties: { flexGrow: 1 },
   scrollContent: { flexGrow: 1, gap: SPACING.sm },
 });

@@ -12,36 +12,47 @@ import { PreviewButton } from './PreviewButton';
 
 /** Plays the current sample and writes no note. A narrow window has its Preview button here. */
 export const SamplePiano = memo(function SamplePiano(): ReactNode {
-  const { isNarrow } = useLayout();
+  const { isNarrow, isShort } = useLayout();
   const height = clampNumber(useWindowDimensions().height * 0.13, 72, 140);
   const sampleNumber = useAppStore('editor', (editor) => editor.sampleNumber);
   const octave = useAppStore('editor', (editor) => editor.octave);
   const { setOctave } = useActions('editor');
   const { startPreview, stopPreview } = useActions('playback');
+  const hasOneOctave = isNarrow || isShort;
+
+  const piano = (
+    <Piano
+      firstOctave={hasOneOctave ? octave : MIN_OCTAVE}
+      octaveCount={hasOneOctave ? 1 : MAX_OCTAVE}
+      onNoteOn={(note) => startPreview(`sample-piano:${note}`, { sample: sampleNumber, note })}
+      onNoteOff={(note) => stopPreview(`sample-piano:${note}`)}
+      style={[styles.fill, { height }]}
+    />
+  );
+  const octaveButton = hasOneOctave && (
+    <Button
+      label={`Oct ${octave}`}
+      aria-label={`Octave ${octave}`}
+      accessibilityHint="Switches the piano to the next octave"
+      onPress={() => setOctave(octave === MAX_OCTAVE ? MIN_OCTAVE : octave + 1)}
+      style={styles.octaveButton}
+    />
+  );
 
   return (
     <>
       {isNarrow && (
         <HorizontalStack>
-          <PreviewButton style={styles.previewButton} />
-          <Button
-            label={`Oct ${octave}`}
-            aria-label={`Octave ${octave}`}
-            accessibilityHint="Switches the piano to the next octave"
-            onPress={() => setOctave(octave === MAX_OCTAVE ? MIN_OCTAVE : octave + 1)}
-            style={styles.octaveButton}
-          />
+          <PreviewButton style={styles.fill} />
+          {octaveButton}
         </HorizontalStack>
       )}
-      <Piano
-        firstOctave={isNarrow ? octave : MIN_OCTAVE}
-        octaveCount={isNarrow ? 1 : MAX_OCTAVE}
-        onNoteOn={(note) => startPreview(`sample-piano:${note}`, { sample: sampleNumber, note })}
-        onNoteOff={(note) => stopPreview(`sample-piano:${note}`)}
-        style={{ height }}
-      />
+      <HorizontalStack>
+        {piano}
+        {!isNarrow && octaveButton}
+      </HorizontalStack>
     </>
   );
 });
 
-const styles = StyleSheet.create({ previewButton: { flex: 1 }, octaveButton: { minWidth: 88 } });
+const styles = StyleSheet.create({ fill: { flex: 1 }, octaveButton: { minWidth: 94 } });

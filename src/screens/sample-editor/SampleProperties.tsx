@@ -1,5 +1,5 @@
 import { type ReactNode, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -24,9 +24,9 @@ const SLIDERS = [
   },
 ] as const;
 
-type Props = { sample: Sample; isCompact: boolean };
+type Props = { sample: Sample; isCompact: boolean; style: StyleProp<ViewStyle> };
 
-export function SampleProperties({ sample, isCompact }: Props): ReactNode {
+export function SampleProperties({ sample, isCompact, style }: Props): ReactNode {
   const { setSampleField, setLoopEnabled, findLoop } = useActions('sampleEditor');
   const mergeKey = useRef(Symbol('slide'));
   const isLooped = sample.loopLength > 0;
@@ -36,7 +36,7 @@ export function SampleProperties({ sample, isCompact }: Props): ReactNode {
   }
 
   return (
-    <Card style={isCompact ? styles.compactCard : styles.regularCard}>
+    <Card style={[isCompact ? styles.compactCard : styles.regularCard, style]}>
       <HorizontalStack gap={SPACING.xxl} style={!isCompact && styles.fill}>
         {SLIDERS.map(({ field, ...sliderProps }) => (
           <SliderField
@@ -79,7 +79,11 @@ export function SampleProperties({ sample, isCompact }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  compactCard: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  compactCard: {
+    justifyContent: 'space-evenly',
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
   regularCard: {
     flexDirection: 'row',
     gap: SPACING.xxl,

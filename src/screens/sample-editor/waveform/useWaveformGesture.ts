@@ -1,5 +1,9 @@
 import { useRef } from 'react';
-import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
+import {
+  type ComposedGesture,
+  Gesture,
+  type GestureTouchEvent,
+} from 'react-native-gesture-handler';
 
 import { type FrameRange, getRangeLength } from '../../../core/sampling/FrameRange';
 import { useActions } from '../../../hooks/useAppStore';
@@ -33,6 +37,11 @@ export function useWaveformGesture(
   const touchStart = useRef({ anchorOffset: 0, selection });
   /** Null until the current touch becomes a pinch, which then suppresses the tap and the pan. */
   const pinchStart = useRef<{ focalOffset: number; visibleLength: number } | null>(null);
+  const focalX = useRef(0);
+
+  function trackFocalPoint({ allTouches }: GestureTouchEvent): void {
+    if (allTouches.length >= 2) focalX.current = (allTouches[0].x + allTouches[1].x) / 2;
+  }
 
   const tap = createTap('waveform-tap', (x) => {
     const offset = convertXToOffset(viewport, x);
@@ -51,9 +60,12 @@ export function useWaveformGesture(
 
   const pinch = Gesture.Pinch()
     .runOnJS(true)
-    .onStart(({ focalX }) => {
+    // The pinch event's own focal point is not relative to the view on every platform.
+    .onTouchesDown(trackFocalPoint)
+    .onTouchesMove(trackFocalPoint)
+    .onStart(() => {
       pinchStart.current = {
-        focalOffset: convertXToOffset(viewport, focalX),
+        focalOffset: convertXToOffset(viewport, focalX.current),
         visibleLength: getRangeLength(viewport.visibleRange),
       };
       // The first finger often starts a selection before the second one lands.
@@ -62,11 +74,10 @@ export function useWaveformGesture(
       if (previousSelection) setSelection(previousSelection.start, previousSelection.end);
       else clearSelection();
     })
-    .onUpdate(({ focalX, scale, numberOfPointers }) => {
-      // The focal point jumps to the remaining finger when the other one lifts.
-      if (!pinchStart.current || numberOfPointers < 2) return;
+    .onUpdate(({ scale }) => {
+      if (!pinchStart.current) return;
       const { focalOffset, visibleLength } = pinchStart.current;
-      const focalFraction = convertXToFraction(viewport, focalX);
+      const focalFraction = convertXToFraction(viewport, focalX.current);
       onVisibleRangeChange(createRangeAround(focalOffset, visibleLength / scale, focalFraction));
     });
 
