@@ -132,14 +132,17 @@ describe('import', () => {
     expect((await readSavedModule()).samples[0].data).toHaveLength(131_070);
   });
 
-  test.each([
-    ['a truncated file', buildWav().subarray(0, 100), /is cut short/],
-    ['a GSM-encoded file', buildWav({ formatTag: 0x31 }), /cannot read GSM 6.10 encoding/],
-    ['a text file', encodeLatin1('Shopping list'), /not a WAV, AIFF/],
-    ['a damaged FLAC file', encodeLatin1('fLaC'), /is damaged/],
-  ])('%s is refused with its cause', async (_, bytes, cause) => {
-    await importFile(bytes);
-    await expectRefusal(cause);
+  test('each kind of unreadable file is refused with its own cause', async () => {
+    const filesAndCauses = [
+      [buildWav().subarray(0, 100), /is cut short/],
+      [buildWav({ formatTag: 0x31 }), /cannot read GSM 6.10 encoding/],
+      [encodeLatin1('Shopping list'), /not a WAV, AIFF/],
+      [encodeLatin1('fLaC'), /is damaged/],
+    ];
+    for (const [bytes, cause] of filesAndCauses) {
+      await importFile(bytes);
+      await expectRefusal(cause);
+    }
   });
 
   test('a file over 64 MB is refused before it is read', async () => {
