@@ -13,6 +13,11 @@ const SCENARIOS: Scenarios = {
   android: ({ system }) => {
     system.platform = 'android';
   },
+  'sheets-crash': ({ system }) => {
+    system.interceptBackButton = () => {
+      throw new Error('scenario sheets-crash makes every sheet throw');
+    };
+  },
   ...LIBRARY_SCENARIOS,
   ...RECORDER_SCENARIOS,
   ...SAMPLING_SCENARIOS,

@@ -26,7 +26,13 @@ export function BackHeader({
     <HorizontalStack gap={0}>
       <IconButton icon="chevron-back" label="Back" variant="plain" onPress={navigation.goBack} />
       <View style={styles.titles}>
-        <AppText role="heading" variant="header" isCompact>
+        <AppText
+          role="heading"
+          variant="header"
+          isCompact
+          adjustsFontSizeToFit
+          minimumFontScale={0.7}
+        >
           {title}
         </AppText>
         {subtitle !== undefined && (

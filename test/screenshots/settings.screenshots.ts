@@ -16,3 +16,9 @@ test('settings', async ({ page }) => {
   await tapButton(page, 'About Rowtone');
   await captureScreen(page, 'settings-about');
 });
+
+test('recovery', async ({ page }) => {
+  await openScenario(page, 'sheets-crash');
+  await tapButton(page, 'New');
+  await captureScreen(page, 'recovery');
+});
