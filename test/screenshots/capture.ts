@@ -31,9 +31,9 @@ export async function openScenario(page, ...scenarioNames) {
   await openPreview(page, 'follow-system-theme', ...scenarioNames);
 }
 
-/** Runs in the page. Single-line text grows only as far as `AppText` lets compact text grow. */
+/** Runs in the page. As on a device, icons keep their size and one-line text grows by 1.2 at most. */
 function scaleText(fontScale) {
-  for (const element of document.querySelectorAll('[dir=auto]:not([data-scaled])')) {
+  for (const element of document.querySelectorAll('[dir=auto]:not([data-scaled], [aria-hidden])')) {
     const { fontSize, lineHeight, whiteSpace } = getComputedStyle(element);
     const scale = whiteSpace === 'nowrap' ? Math.min(fontScale, 1.2) : fontScale;
     element.dataset.scaled = '';

@@ -36,7 +36,7 @@ export function ThemeSwatch({ themeName, onPress }: Props): ReactNode {
           <View key={bar.width} style={[styles.bar, bar, { backgroundColor: palette.accent }]} />
         ))}
       </View>
-      <AppText variant="caption" color={isActive ? 'text' : 'textMuted'} isCentered isCompact>
+      <AppText variant="label" color={isActive ? 'text' : 'textMuted'} isCentered isCompact>
         {THEME_LABELS[themeName]}
       </AppText>
     </Touchable>
