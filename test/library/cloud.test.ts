@@ -171,6 +171,22 @@ describe('a module in the cloud', () => {
       expect(await readRevisionsByLocation()).toEqual({ device: [2], cloud: [7] });
     });
 
+    test('moving it to the device during a conflict keeps both versions', async () => {
+      cloud.writeFromOtherDevice('mod.song', buildRevisionBytes(7));
+      app.editOpenModule(2);
+      await app.actions.moveToDevice(entry);
+      await jest.advanceTimersByTimeAsync(1000);
+      expect(await readRevisionsByLocation()).toEqual({ device: [2], cloud: [7] });
+    });
+
+    test('an edit during a reload does not replace the change from elsewhere', async () => {
+      cloud.writeFromOtherDevice('mod.song', buildRevisionBytes(7));
+      void app.actions.openModule(entry.id);
+      app.editOpenModule(2);
+      await jest.advanceTimersByTimeAsync(1000);
+      expect(await readRevisionsByLocation()).toEqual({ device: [2], cloud: [7] });
+    });
+
     test('edits to a file that was deleted elsewhere are kept on the device', async () => {
       cloud.deleteFromOtherDevice('mod.song');
       await app.saveRevision(2);

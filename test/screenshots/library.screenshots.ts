@@ -23,17 +23,23 @@ async function chooseMenuAction(page, moduleName, action) {
   await tapButton(page, action);
 }
 
+async function waitForToastToClose(page) {
+  await page.getByRole('alert').waitFor();
+  await page.getByRole('alert').waitFor({ state: 'hidden' });
+}
+
 test('empty Library, New and Import', async ({ page }) => {
   await openScenario(page);
   await captureScreen(page, 'library-empty');
   await tapButton(page, 'New');
-  await getControl(page, 'radio', '8 channels').tap();
+
   await captureScreen(page, 'library-new');
   await tapButton(page, 'Close');
   await importFiles(page, [ARCHIVE_FILE]);
   await captureScreen(page, 'library-import-refused');
   await tapButton(page, 'OK');
   await importFiles(page, [MODULE_FILE, ARCHIVE_FILE, createFile('notes.txt', 'text')]);
+  await page.getByText('Added to the Library').waitFor();
   await captureScreen(page, 'library-import-results');
   await tapButton(page, 'Close');
   await captureScreen(page, 'library-long-name');
@@ -63,11 +69,13 @@ test('list, menu and cloud', async ({ page }) => {
   await page.getByLabel('Search modules').fill('bagpipes');
   await captureScreen(page, 'library-no-matches');
   await tapButton(page, 'Show all modules');
-  await tapButton(page, 'Night Bus');
-  await captureScreen(page, 'library-unavailable');
+
   await tapTab(page, 'Settings');
   await getControl(page, 'switch', 'Backup').scrollIntoViewIfNeeded();
   await captureScreen(page, 'settings-storage');
+  await tapTab(page, 'Library');
+  await tapButton(page, 'Night Bus');
+  await captureScreen(page, 'library-unavailable');
 });
 
 test('failed save', async ({ page }) => {
@@ -77,8 +85,7 @@ test('failed save', async ({ page }) => {
   await chooseMenuAction(page, 'Neon Harbour', 'Rename');
   await page.getByLabel('Name', { exact: true }).fill('Neon Harbour 2');
   await tapButton(page, 'Rename');
-  await page.getByRole('alert').waitFor();
-  await page.getByRole('alert').waitFor({ state: 'hidden' });
+  await waitForToastToClose(page);
   await captureScreen(page, 'library-unsaved');
 });
 
@@ -87,8 +94,16 @@ test('edits that wait for the cloud', async ({ page }) => {
   await chooseMenuAction(page, 'Copper Bars', 'Rename');
   await page.getByLabel('Name', { exact: true }).fill('Copper Bars live');
   await tapButton(page, 'Rename');
+  await waitForToastToClose(page);
+  await captureScreen(page, 'library-cloud-pending');
   await chooseMenuAction(page, 'Neon Harbour', 'Move to cloud');
   await captureScreen(page, 'library-cloud-refused');
+});
+
+test('cloud conflict', async ({ page }) => {
+  await openScenario(page, 'cloud-conflict');
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'library-cloud-conflict');
 });
 
 test('unreadable storage', async ({ page }) => {

@@ -18,7 +18,6 @@ export function createDeviceFileStorage(): FileStorage {
       convertErrors('write-failed', path, () => writeWholeFile(getFile(path), content)),
     moveFile: (sourcePath, targetPath) =>
       convertErrors('write-failed', targetPath, () =>
-        // The synchronous variant completes a save before iOS can suspend the app.
         getFile(sourcePath).moveSync(getFile(targetPath), { overwrite: true }),
       ),
     deleteFile: (path) => convertErrors('write-failed', path, () => deleteIfPresent(getFile(path))),
@@ -35,13 +34,15 @@ function getDirectory(path: string): Directory {
   return new Directory(Paths.document, path);
 }
 
-function writeWholeFile(file: File, content: Uint8Array | string): void {
+async function writeWholeFile(file: File, content: Uint8Array | string): Promise<void> {
   file.create({ intermediates: true, overwrite: true });
   file.write(content);
   // On Android, a write of bytes that fills the disk stops short without an error.
   if (typeof content !== 'string' && file.size !== content.length) {
     throw new Error(`file.size must be ${content.length} after the write, got ${file.size}`);
   }
+  // Otherwise a power loss could persist a later rename without the content.
+  await documentAccessModule.flushLocalFile(file.uri);
 }
 
 function deleteIfPresent(entry: File | Directory): void {

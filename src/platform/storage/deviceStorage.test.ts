@@ -18,7 +18,9 @@ jest.mock('expo-sharing', () => ({
   getSharedPayloads: jest.fn(),
   clearSharedPayloads: jest.fn(),
 }));
-jest.mock('../../../modules/document-access', () => ({ documentAccessModule: {} }));
+jest.mock('../../../modules/document-access', () => ({
+  documentAccessModule: { flushLocalFile: jest.fn() },
+}));
 
 const BYTES = Uint8Array.of(1, 2, 3);
 
@@ -41,6 +43,11 @@ describe('file storage', () => {
   test('a write that stops short without an error fails', async () => {
     disk.freeByteCount = 2;
     await expect(storage.writeFile('a', BYTES)).rejects.toMatchObject({ code: 'write-failed' });
+  });
+
+  test('a write is flushed to the disk', async () => {
+    await storage.writeFile('a', BYTES);
+    expect(documentAccessModule.flushLocalFile).toHaveBeenCalledWith('file:///document/a');
   });
 
   test('a missing directory is empty', async () => {

@@ -1,4 +1,5 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card';
@@ -27,6 +28,9 @@ export function ModuleBrowser(): ReactNode {
   const showEditorWhen = useEditorNavigation();
   const [options, setOptions] = useState<ListOptions>({ ...UNFILTERED, sortOrder: 'modified' });
   const [overlay, setOverlay] = useState<ModuleOverlay | null>(null);
+
+  // A module from another app can open the editor while a menu is showing.
+  useFocusEffect(useCallback(() => () => setOverlay(null), []));
 
   const { query, location, sortOrder } = options;
   const sortedEntries = useMemo(() => sortEntries(entries, sortOrder), [entries, sortOrder]);
@@ -65,7 +69,14 @@ export function ModuleBrowser(): ReactNode {
           />
         )}
       </Card>
-      {overlay && <ModuleOverlayHost overlay={overlay} onChangeOverlay={setOverlay} />}
+      {overlay && (
+        <ModuleOverlayHost
+          overlay={overlay}
+          onShowOverlay={setOverlay}
+          // A sheet can report its closing late, after the next overlay has opened.
+          onClose={() => setOverlay((current) => (current === overlay ? null : current))}
+        />
+      )}
     </>
   );
 }

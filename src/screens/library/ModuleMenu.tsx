@@ -9,9 +9,13 @@ import { formatEntryDetails, getEntryWarning } from './formatEntry';
 import type { ModuleOverlay } from './ModuleOverlay';
 import { useIsModulePlaying } from './useIsModulePlaying';
 
-type Props = { entry: LibraryEntry; onChangeOverlay: (overlay: ModuleOverlay | null) => void };
+type Props = {
+  entry: LibraryEntry;
+  onShowOverlay: (overlay: ModuleOverlay) => void;
+  onClose: () => void;
+};
 
-export function ModuleMenu({ entry, onChangeOverlay }: Props): ReactNode {
+export function ModuleMenu({ entry, onShowOverlay, onClose }: Props): ReactNode {
   const library = useActions('library');
   const isPlaying = useIsModulePlaying(entry.id);
   const cloudSync = useAppStore('settings', (settings) => settings.cloudSync);
@@ -19,12 +23,12 @@ export function ModuleMenu({ entry, onChangeOverlay }: Props): ReactNode {
 
   async function showShareSheet(): Promise<void> {
     const module = await library.loadModule(entry.id);
-    if (module) onChangeOverlay({ kind: 'share', entry, module });
+    if (module) onShowOverlay({ kind: 'share', entry, module });
   }
 
   async function showBackups(): Promise<void> {
     const backups = await library.listBackups(entry.id);
-    if (backups) onChangeOverlay({ kind: 'backups', entry, backups });
+    if (backups) onShowOverlay({ kind: 'backups', entry, backups });
   }
 
   async function sendToC64(): Promise<void> {
@@ -42,7 +46,7 @@ export function ModuleMenu({ entry, onChangeOverlay }: Props): ReactNode {
     {
       label: 'Rename',
       icon: 'pencil-outline',
-      onPress: () => onChangeOverlay({ kind: 'rename', entry }),
+      onPress: () => onShowOverlay({ kind: 'rename', entry }),
     },
     {
       label: 'Duplicate',
@@ -67,7 +71,7 @@ export function ModuleMenu({ entry, onChangeOverlay }: Props): ReactNode {
       label: 'Delete',
       icon: 'trash-outline',
       isDestructive: true,
-      onPress: () => onChangeOverlay({ kind: 'delete', entry }),
+      onPress: () => onShowOverlay({ kind: 'delete', entry }),
     },
   ];
 
@@ -78,7 +82,7 @@ export function ModuleMenu({ entry, onChangeOverlay }: Props): ReactNode {
       subtitle={entry.fileName ? `${details} · ${entry.fileName}` : details}
       leading={<ModuleCover cover={entry.summary?.cover} />}
       actions={actions}
-      onClose={() => onChangeOverlay(null)}
+      onClose={onClose}
     />
   );
 }

@@ -14,20 +14,23 @@ const DEVICE_DELETE_WARNING =
 const CLOUD_DELETE_WARNING =
   'The module will be removed from the cloud, and so from all your devices. This cannot be undone.';
 
-type Props = { overlay: ModuleOverlay; onChangeOverlay: (overlay: ModuleOverlay | null) => void };
+type Props = {
+  overlay: ModuleOverlay;
+  onShowOverlay: (overlay: ModuleOverlay) => void;
+  onClose: () => void;
+};
 
-export function ModuleOverlayHost({ overlay, onChangeOverlay }: Props): ReactNode {
+export function ModuleOverlayHost({ overlay, onShowOverlay, onClose }: Props): ReactNode {
   const { renameModule, deleteModule } = useActions('library');
   const { entry } = overlay;
-  const closeOverlay = (): void => onChangeOverlay(null);
 
   switch (overlay.kind) {
     case 'menu':
-      return <ModuleMenu entry={entry} onChangeOverlay={onChangeOverlay} />;
+      return <ModuleMenu entry={entry} onShowOverlay={onShowOverlay} onClose={onClose} />;
     case 'share':
-      return <ShareSheet module={overlay.module} name={entry.displayName} onClose={closeOverlay} />;
+      return <ShareSheet module={overlay.module} name={entry.displayName} onClose={onClose} />;
     case 'backups':
-      return <BackupsSheet entry={entry} backups={overlay.backups} onClose={closeOverlay} />;
+      return <BackupsSheet entry={entry} backups={overlay.backups} onClose={onClose} />;
     case 'rename':
       return (
         <PromptDialog
@@ -39,7 +42,7 @@ export function ModuleOverlayHost({ overlay, onChangeOverlay }: Props): ReactNod
           submitLabel="Rename"
           validateText={(name) => (name === '' ? 'Enter a name' : undefined)}
           onSubmit={(name) => void renameModule(entry.id, name)}
-          onClose={closeOverlay}
+          onClose={onClose}
         />
       );
     case 'delete':
@@ -51,7 +54,7 @@ export function ModuleOverlayHost({ overlay, onChangeOverlay }: Props): ReactNod
           confirmLabel="Delete"
           isDestructive
           onConfirm={() => void deleteModule(entry)}
-          onClose={closeOverlay}
+          onClose={onClose}
         />
       );
   }

@@ -27,9 +27,7 @@ export function StorageSettings(): ReactNode {
         <DisclosureRow
           icon="folder-outline"
           title="Cloud folder"
-          subtitle={
-            isCloudReachable ? 'Where cloud modules are kept' : 'Offline, or needs choosing again'
-          }
+          subtitle={isCloudReachable ? 'Holds cloud modules' : 'Offline, or needs choosing again'}
           subtitleColor={isCloudReachable ? 'textMuted' : 'warning'}
           value={directory.name}
           onPress={pickCloudDirectory}

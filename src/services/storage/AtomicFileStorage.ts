@@ -31,6 +31,10 @@ export class AtomicFileStorage {
     });
   }
 
+  hasFile(path: string): Promise<boolean> {
+    return this.accessFile(path, async (exists) => exists);
+  }
+
   /** Resolves to null when the file is missing. */
   readBytes(path: string): Promise<Uint8Array | null> {
     return this.accessFile(path, async (exists) => (exists ? this.storage.readBytes(path) : null));

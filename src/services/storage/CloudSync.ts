@@ -83,6 +83,7 @@ export class CloudSync {
     });
   }
 
+  /** Moves only the base content: on the device, the next save would replace a newer one. */
   moveToDevice(moduleId: string): Promise<UploadOutcome> {
     return this.queue.runTask(async () => {
       const link = await this.links.findActiveLink(moduleId);
@@ -92,6 +93,9 @@ export class CloudSync {
 
       const path = getModulePath(moduleId);
       const bytes = await this.downloadFile(link);
+      if (computeChecksum(bytes) !== (await this.links.findActiveLink(moduleId))?.baseChecksum) {
+        throw new StorageError('cloud-changed', `${link.fileName} differs from its base content`);
+      }
       await this.files.writeFileIfMissing(path, bytes);
       assertCopyIsEqual(await this.files.readBytes(path), bytes, path);
       // If this is refused, the next upload finds the two copies equal and removes ours.

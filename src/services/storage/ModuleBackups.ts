@@ -3,7 +3,7 @@ import type { AtomicFileStorage } from './AtomicFileStorage';
 import { StorageError } from './StorageError';
 import { getBackupDirectory, MODULE_SUFFIX } from './storageLayout';
 
-export const MAX_BACKUP_COUNT = 20;
+const MAX_BACKUP_COUNT = 20;
 
 /** The file as it was imported. It is never evicted and does not count toward the limit. */
 export const ORIGINAL_BACKUP_NUMBER = 0;

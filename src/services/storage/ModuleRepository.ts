@@ -52,23 +52,31 @@ export class ModuleRepository {
     return moduleId;
   }
 
-  /**
-   * Reads the newest content. Pass `isForEditing` when a later `writeModule` derives from the
-   * result; only then can that write replace this content in the cloud.
-   */
-  async readModule(moduleId: string, { isForEditing = false } = {}): Promise<Uint8Array> {
+  /** Reads the newest content: the copy on the device if there is one, else the cloud file. */
+  async readModule(moduleId: string): Promise<Uint8Array> {
     const deviceBytes = await this.files.readBytes(getModulePath(moduleId));
     if (deviceBytes) return deviceBytes;
 
     const link = await this.cloudLinks.findActiveLink(moduleId);
     if (!link) throw new StorageError('read-failed', `moduleId ${moduleId} has no file`);
-    const cloudBytes = await this.cloudSync.downloadFile(link).catch((error: unknown) => {
+    try {
+      return await this.cloudSync.downloadFile(link);
+    } catch (error) {
       // Makes the next scan read the file too, and so show that it is unavailable.
       this.scanner.invalidateSummary(moduleId);
       throw error;
-    });
-    if (isForEditing) await this.cloudSync.setBaseContent(link, cloudBytes);
-    return cloudBytes;
+    }
+  }
+
+  /**
+   * Declares that later writes derive from `bytes`, a result of `readModule`. An upload treats
+   * any other content in the cloud as a conflict.
+   */
+  async setBaseContent(moduleId: string, bytes: Uint8Array): Promise<void> {
+    // Edits that wait on the device keep the base that they started from.
+    if (await this.files.hasFile(getModulePath(moduleId))) return;
+    const link = await this.cloudLinks.findActiveLink(moduleId);
+    if (link) await this.cloudSync.setBaseContent(link, bytes);
   }
 
   async writeModule(moduleId: string, bytes: Uint8Array): Promise<void> {

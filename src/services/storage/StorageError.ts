@@ -8,6 +8,7 @@ export type StorageErrorCode =
   | 'share-failed'
   | 'cloud-unavailable'
   | 'cloud-refused'
+  | 'cloud-changed'
   | 'verification-failed';
 
 export class StorageError extends CodedError<StorageErrorCode> {}

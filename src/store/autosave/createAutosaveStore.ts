@@ -16,7 +16,7 @@ const SAVE_DELAY_MS = 500;
 const MAX_SAVE_DELAY_MS = 900;
 const BACKUP_INTERVAL_MS = 5 * 60_000;
 
-export type SaveStatus = 'saving' | 'saved' | 'failed';
+type SaveStatus = 'saving' | 'saved' | 'failed';
 
 export type AutosaveState = {
   /** `saving` covers the time from an edit until it is on the disk. */

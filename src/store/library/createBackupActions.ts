@@ -1,6 +1,6 @@
 import { parseModule } from '../../core/mod-format/parseModule';
 import { serializeModule } from '../../core/mod-format/serializeModule';
-import { type LibraryContext, runModuleAction } from './LibraryContext';
+import { finishScheduledSave, type LibraryContext, runModuleAction } from './LibraryContext';
 import type { BackupActions } from './LibraryState';
 import { loadModuleForEditing } from './loadModuleForEditing';
 
@@ -9,15 +9,19 @@ export function createBackupActions(context: LibraryContext): BackupActions {
 
   /** Does not parse a stored file, so that a damaged one can be replaced. */
   async function readCurrentBytes(moduleId: string): Promise<Uint8Array> {
-    return moduleId === document.getState().moduleId
-      ? serializeModule(await loadModuleForEditing(context, moduleId))
-      : repository.readModule(moduleId, { isForEditing: true });
+    if (moduleId === document.getState().moduleId) {
+      return serializeModule(await loadModuleForEditing(context, moduleId));
+    }
+    const bytes = await repository.readModule(moduleId);
+    await repository.setBaseContent(moduleId, bytes);
+    return bytes;
   }
 
   function restoreBackup(moduleId: string, backupNumber: number): Promise<void> {
     return runModuleAction(context, { moduleId, failureMessage: 'Could not restore' }, async () => {
       const bytes = await repository.backups.readBackup(moduleId, backupNumber);
       const restoredModule = parseModule(bytes);
+      await finishScheduledSave(context);
       // The replaced version, with any unsaved edits, is kept even while backups are off.
       const replacedBytes = await readCurrentBytes(moduleId);
       const replacedNumber = await repository.backups.addBackup(moduleId, replacedBytes);

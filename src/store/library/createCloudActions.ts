@@ -3,7 +3,7 @@ import type { CloudActions } from './LibraryState';
 import { loadModuleForEditing } from './loadModuleForEditing';
 
 export function createCloudActions(context: LibraryContext): CloudActions {
-  const { services, repository, document, settings, library, refresher } = context;
+  const { services, repository, settings, library, refresher } = context;
   const { showToast } = context.toast.getState();
 
   async function pickCloudDirectory(): Promise<void> {
@@ -42,15 +42,13 @@ export function createCloudActions(context: LibraryContext): CloudActions {
     moveToDevice({ id: moduleId, displayName }) {
       const failureMessage = `Could not move “${displayName}” to this device`;
       return runModuleAction(context, { moduleId, failureMessage }, async () => {
+        await loadModuleForEditing(context, moduleId);
         const outcome = await repository.cloudSync.moveToDevice(moduleId);
         if (outcome === 'synced') {
           showToast({ kind: 'success', message: `Moved “${displayName}” to this device` });
         } else {
           refresher.reportConflict(moduleId, outcome);
         }
-        // The moved file can be newer than the open document, whose next save would replace it.
-        if (moduleId === document.getState().moduleId)
-          await loadModuleForEditing(context, moduleId);
         await refresher.refreshAfterWrite();
       });
     },

@@ -52,6 +52,10 @@ const STORAGE_ERROR_DESCRIPTIONS: Record<StorageErrorCode, ErrorDescription> = {
     message: 'The cloud refused the change',
     detail: 'The cloud folder may be offline, full or read-only.',
   },
+  'cloud-changed': {
+    message: 'The module has changed',
+    detail: 'It was just changed on another device. Try again.',
+  },
   'verification-failed': {
     message: 'The copy was incomplete',
     detail: 'The copy did not match the original, so the original was kept.',

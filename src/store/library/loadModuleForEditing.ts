@@ -4,35 +4,41 @@ import { parseModule } from '../../core/mod-format/parseModule';
 import { serializeModule } from '../../core/mod-format/serializeModule';
 import type { LibraryContext } from './LibraryContext';
 
-/**
- * Returns the content that an edit must start from. The open document keeps its undo history,
- * unless its file has changed elsewhere: then it is opened again.
- */
+type StoredModule = { bytes: Uint8Array; module: Module };
+
+/** Returns the content that an edit must start from, and that its upload may then replace. */
 export async function loadModuleForEditing(
   context: LibraryContext,
   moduleId: string,
 ): Promise<Module> {
   const { repository, document } = context;
-  const { moduleId: openModuleId, module: openModule } = document.getState();
-  const isOpen = moduleId === openModuleId;
-  if (isOpen && !(await hasChangedElsewhere(context, moduleId))) return openModule;
+  if (moduleId === document.getState().moduleId) return updateOpenModule(context, moduleId);
 
-  const module = parseModule(await repository.readModule(moduleId, { isForEditing: true }));
-  if (isOpen && document.getState().module === openModule) {
-    document.getState().openDocument(moduleId, module);
-  }
+  const { bytes, module } = await readStoredModule(context, moduleId);
+  await repository.setBaseContent(moduleId, bytes);
   return module;
 }
 
-async function hasChangedElsewhere(context: LibraryContext, moduleId: string): Promise<boolean> {
+/** Takes over a change from another device. Otherwise the document keeps its undo history. */
+async function updateOpenModule(context: LibraryContext, moduleId: string): Promise<Module> {
   const { repository, document, autosave } = context;
-  if (autosave.getState().saveStatus !== 'saved') return false;
-  const openBytes = serializeModule(document.getState().module);
-  try {
-    const storedModule = parseModule(await repository.readModule(moduleId));
-    return !areBytesEqual(serializeModule(storedModule), openBytes);
-  } catch {
-    // The open document stays usable offline; the next upload detects any conflict.
-    return false;
-  }
+  const openModule = document.getState().module;
+  if (autosave.getState().saveStatus !== 'saved') return openModule;
+
+  // The document stays usable offline; the next upload detects any conflict.
+  const stored = await readStoredModule(context, moduleId).catch(() => null);
+  if (!stored || document.getState().module !== openModule) return openModule;
+  if (areBytesEqual(serializeModule(stored.module), serializeModule(openModule))) return openModule;
+
+  document.getState().openDocument(moduleId, stored.module);
+  await repository.setBaseContent(moduleId, stored.bytes);
+  return stored.module;
+}
+
+async function readStoredModule(
+  { repository }: LibraryContext,
+  moduleId: string,
+): Promise<StoredModule> {
+  const bytes = await repository.readModule(moduleId);
+  return { bytes, module: parseModule(bytes) };
 }
