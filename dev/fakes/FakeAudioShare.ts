@@ -1,4 +1,5 @@
 import type { PcmAudio } from '../../src/core/common/PcmAudio';
+import { MessageType } from '../../src/core/midi/midiMessages';
 import {
   AudioInputError,
   type AudioInputErrorCode,
@@ -13,8 +14,6 @@ import {
   type CompressedFormat,
 } from '../../src/services/audio/AudioShare';
 import { createPluckSignal, createToneSignal, ScriptedInput, SILENT_SIGNAL } from './ScriptedInput';
-
-const NOTE_ON_STATUS = 0x90;
 
 const HOSTED_SOURCES: AppSource[] = [
   {
@@ -68,7 +67,7 @@ export class FakeAudioShare implements AudioShare {
 
   sendMidiToSource(status: number, note: number): void {
     const frequency = 440 * 2 ** ((note - 69) / 12);
-    this.input.signal = status === NOTE_ON_STATUS ? createToneSignal(frequency) : SILENT_SIGNAL;
+    this.input.signal = status === MessageType.NoteOn ? createToneSignal(frequency) : SILENT_SIGNAL;
   }
 
   async copyAudioFile(wavFileUri: string): Promise<void> {

@@ -1,10 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../dev/createFakeServices';
 import { createToneSignal, SILENT_SIGNAL } from '../../dev/fakes/ScriptedInput';
 import { storeSettings } from '../../dev/scenarios/Scenario';
 import { parseModule } from '../../src/core/mod-format/parseModule';
 import { renderSong } from '../../src/core/playback/renderSong';
+import { buildWav } from '../support/audioFiles';
 import { buildModule } from '../support/buildModule';
 import { openModule, readSavedBytes } from '../support/library';
 import {
@@ -31,6 +32,12 @@ async function openRecorder() {
   await pressTab('Samples');
   await pressButton('Actions for slot 01');
   await pressButton('Record');
+}
+
+async function openSource(sourceName) {
+  await openRecorder();
+  await pressTab('Other app');
+  await pressButton(sourceName);
 }
 
 async function recordAudio(durationMs) {
@@ -93,22 +100,39 @@ test('Make instrument tunes a recording to C', async () => {
 });
 
 test('the piano plays a hosted instrument into the recording', async () => {
-  await openRecorder();
-  await pressTab('Other app');
-  await pressButton('Sine Synth');
+  await openSource('Sine Synth');
   await pressButton('Record');
   await pressPianoKey('A-3');
   await pressButton('Stop');
   expect(measureSongFrequency(await keepAndReadSavedModule())).toBeCloseTo(440, 0);
 });
 
+test('the hardware keyboard plays a hosted instrument', async () => {
+  await openSource('Sine Synth');
+  act(() => services.hardwareKeyboard.pressKey('KeyQ'));
+  await advanceTime(100);
+  expect(screen.getByLabelText('Input level')).toHaveAccessibilityValue({ text: '-6 dB' });
+});
+
+test("Show controls opens a hosted instrument's interface", async () => {
+  await openSource('Sine Synth');
+  await pressButton('Show controls');
+  expect(services.audioShare.interfaceShowCount).toBe(1);
+});
+
+test('the source list pastes the audio clipboard into the slot', async () => {
+  services.audioShare.clipboardAudio = { fileName: 'Break.wav', bytes: buildWav() };
+  await openRecorder();
+  await pressTab('Other app');
+  await pressButton('Paste from audio clipboard');
+  expect(await screen.findByRole('button', { name: '01 Break' })).toBeOnTheScreen();
+});
+
 test("a Link peer's channel is a source", async () => {
   await storeSettings(services, { linkEnabled: true, linkAudioEnabled: true });
   const audioChannels = [{ id: 'bass', name: 'Bass', peerName: 'Live' }];
   services.linkSession.setRemoteState({ peerCount: 1, audioChannels });
-  await openRecorder();
-  await pressTab('Other app');
-  await pressButton('Bass');
+  await openSource('Bass');
   await recordAudio(400);
   expect(measureSongFrequency(await keepAndReadSavedModule())).toBeCloseTo(220, 0);
 });

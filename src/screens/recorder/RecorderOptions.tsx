@@ -15,9 +15,9 @@ import { ListenRow } from './ListenRow';
 export function RecorderOptions({ recording }: { recording: Recording | null }): ReactNode {
   const { isNarrow, isShort } = useLayout();
   const isRow = !isNarrow && !isShort;
-  const cardStyle = isRow && styles.cardInRow;
+  const cardStyle = [styles.card, isRow && styles.cardInRow];
   return (
-    <View style={[styles.options, isRow && styles.row]}>
+    <View style={[styles.options, isRow && styles.row, isShort && styles.fullHeight]}>
       <Card style={cardStyle}>
         {recording ? <ListenRow sample={getRecordingSample(recording)} /> : <InputMeter />}
       </Card>
@@ -59,5 +59,7 @@ function MakeInstrumentRow({ recording }: { recording: Recording }): ReactNode {
 const styles = StyleSheet.create({
   options: { gap: SPACING.sm },
   row: { flexDirection: 'row' },
-  cardInRow: { flex: 1, justifyContent: 'center' },
+  fullHeight: { flexGrow: 1 },
+  card: { flexGrow: 1, justifyContent: 'center' },
+  cardInRow: { flexBasis: 0 },
 });

@@ -21,6 +21,7 @@ import { ReviewWaveform } from './ReviewWaveform';
 
 /** Below this card height, the status takes one line to leave room for the waveform. */
 const STACKED_STATUS_MIN_HEIGHT = 270;
+const THIN_SPACE = '\u2009';
 
 type BadgeProps = ComponentProps<typeof Badge>;
 
@@ -57,8 +58,7 @@ export function RecordingDisplay({ source }: { source: RecorderSource }): ReactN
         </View>
         <View style={isStacked ? styles.stackedDuration : styles.inlineDuration}>
           <AppText variant={isStacked ? 'monoDisplay' : 'monoValue'} isCompact>
-            {durationSeconds.toFixed(1)}
-            <AppText> </AppText>s
+            {`${durationSeconds.toFixed(1)}${THIN_SPACE}s`}
           </AppText>
           <AppText variant={isStacked ? 'body' : 'caption'} color="textMuted" isCompact>
             {sample
@@ -88,11 +88,16 @@ export function RecordingDisplay({ source }: { source: RecorderSource }): ReactN
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1 },
+  card: { flexGrow: 1, justifyContent: 'center' },
   stackedStatus: { alignItems: 'center', gap: SPACING.md, paddingTop: SPACING.md },
-  inlineStatus: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  inlineStatus: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   stackedDuration: { alignItems: 'center', gap: SPACING.xs },
-  inlineDuration: { alignItems: 'flex-end' },
-  waveform: { flexGrow: 1, minHeight: 36, justifyContent: 'center' },
+  inlineDuration: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
+  waveform: { flexGrow: 1, minHeight: 36, maxHeight: 340, justifyContent: 'center' },
   spacedWaveform: { marginVertical: SPACING.md },
 });

@@ -77,7 +77,7 @@ export function SourceList({ onPaste }: { onPaste: () => void }): ReactNode {
       <RowGroup title="Choose a source">
         {sources.map((source) => (
           <DisclosureRow
-            key={source.id}
+            key={`${source.kind}:${source.id}`}
             {...getSourceRowProps(source)}
             onPress={() => selectSource(source)}
           />

@@ -1,11 +1,10 @@
+import { MessageType } from '../../core/midi/midiMessages';
 import { shiftNoteIntoRange } from '../../core/mod-format/notes';
 import { useActions, useServices } from '../../hooks/useAppStore';
 import { useNoteInput } from '../../hooks/useNoteInput';
 import type { NoteHandler } from '../../store/note-input/createNoteInputStore';
 import { getRecordingSample, type Recording } from '../../store/recorder/RecorderState';
 
-const NOTE_OFF_STATUS = 0x80;
-const NOTE_ON_STATUS = 0x90;
 const DEFAULT_VELOCITY = 100;
 
 /**
@@ -21,13 +20,17 @@ export function useRecorderNotes(recording: Recording | null): NoteHandler {
         const sample = getRecordingSample(recording);
         startPreview(`recorder:${note}`, { sample, note: shiftNoteIntoRange(note) });
       } else {
-        audioShare.sendMidiToSource(NOTE_ON_STATUS, note, options?.velocity ?? DEFAULT_VELOCITY);
+        audioShare.sendMidiToSource(
+          MessageType.NoteOn,
+          note,
+          options?.velocity ?? DEFAULT_VELOCITY,
+        );
       }
     },
     // Releases both, because the recording can start or end while a key is held.
     onNoteOff(note) {
       stopPreview(`recorder:${note}`);
-      audioShare.sendMidiToSource(NOTE_OFF_STATUS, note, 0);
+      audioShare.sendMidiToSource(MessageType.NoteOff, note, 0);
     },
   };
   useNoteInput(handler);

@@ -91,7 +91,7 @@ export function describeInputFailure(failure: InputFailure, source: RecorderSour
 }
 
 export function describeInstrument({ instrument }: Recording): string {
-  if (!instrument) return 'Trims, normalizes, tunes and loops';
+  if (!instrument) return 'Trims, levels, tunes and loops';
   const tuning = instrument.isTuned ? 'tuned to C' : 'no clear pitch';
   return `Trimmed, ${tuning}, ${instrument.sample.loopLength > 0 ? 'looped' : 'plays once'}`;
 }
