@@ -85,7 +85,7 @@ export class PlaybackScheduler {
     const clock = this.engine.getClock();
     // The streams take turns, so that neither runs dry while the other fills.
     while (streams.filter((stream) => stream.appendBatch(clock)).length > 0) {
-      this.output.lastWriteTimeMs = clock.anchorTimeMs;
+      this.output.lastWriteTimeMs = this.engine.getTimeMs();
     }
   }
 
