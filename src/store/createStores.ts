@@ -57,7 +57,7 @@ export function createStores(services: Services): Stores {
   const sampleEditor = createSampleEditorStore({ ...common, editor });
   const midi = createMidiStore({ ...common, playback, noteInput });
   const link = createLinkStore({ ...common, playback });
-  const recorder = createRecorderStore({ ...common, playback, editor, link });
+  const recorder = createRecorderStore({ ...common, playback, link });
   const audioExport = createAudioExportStore({ ...common, playback });
   const hardware = createHardwareStore({ ...common, playback, library, audioExport });
   const retro = createRetroStore({ ...common, library });
