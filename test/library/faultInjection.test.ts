@@ -2,7 +2,7 @@ import { buf as computeChecksum } from 'crc-32';
 import fastCheck from 'fast-check';
 
 import { createFakeServices } from '../../dev/createFakeServices';
-import { FAULT_TIMINGS, getFaultTimings, injectFaults } from './injectFaults';
+import { FAULT_TIMINGS, injectFaults, listFaults } from './injectFaults';
 import { buildRevisionBytes, flushTasks, startLibrary } from './startLibrary';
 
 jest.useFakeTimers();
@@ -74,12 +74,7 @@ describe.each(['device', 'cloud'])('with a %s module', (location) => {
       const cleanRun = await runWithFault(operationName, location, null);
       expect(cleanRun.checksums).toEqual(newChecksums);
 
-      const faults = cleanRun.methodNames.flatMap((methodName, callIndex) =>
-        getFaultTimings(methodName).flatMap((timing) =>
-          [false, true].map((isKill) => ({ methodName, callIndex, timing, isKill })),
-        ),
-      );
-      for (const fault of faults) {
+      for (const fault of cleanRun.methodNames.flatMap(listFaults)) {
         const { checksums } = await runWithFault(operationName, location, fault);
         expect([
           { fault, checksums: getChecksums(OLD_CONTENTS) },

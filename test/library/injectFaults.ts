@@ -55,8 +55,16 @@ export function injectFaults(services) {
   return injector;
 }
 
-/** Returns the timings that give different results for `methodName`. */
-export function getFaultTimings(methodName) {
-  if (/^(list|has|read)/.test(methodName)) return ['before'];
-  return FAULT_TIMINGS.filter((timing) => timing !== 'halfway' || methodName in PARTIAL_EFFECTS);
+/**
+ * Returns each distinct fault of one call. A kill before a call, or at a read, leaves the same
+ * files as a kill after the preceding change.
+ */
+export function listFaults(methodName, callIndex) {
+  const createFault = (timing, isKill) => ({ methodName, callIndex, timing, isKill });
+  if (/^(list|has|read)/.test(methodName)) return [createFault('before', false)];
+  const timings = methodName in PARTIAL_EFFECTS ? ['halfway', 'after'] : ['after'];
+  return [
+    createFault('before', false),
+    ...timings.flatMap((timing) => [createFault(timing, false), createFault(timing, true)]),
+  ];
 }

@@ -1,3 +1,4 @@
+import { filterEntries } from '../../src/core/library/queryEntries';
 import { INDEX_PATH } from '../../src/services/storage/storageLayout';
 import { readSavedBytes } from '../support/storedModules';
 import { buildRevisionBytes, startLibrary } from './startLibrary';
@@ -41,6 +42,11 @@ describe('import', () => {
   ])('a nameless module in %s is listed as %s', async (fileName, expectedName) => {
     await importFiles(createFile(fileName, buildRevisionBytes(1, '')));
     expect(app.getNames()).toEqual([expectedName]);
+  });
+
+  test('a search finds the module by its file name', async () => {
+    await importFiles(createFile('Fête.mod'), createFile('other.mod'));
+    expect(filterEntries(app.getEntries(), 'fete')).toMatchObject([{ fileName: 'Fête.mod' }]);
   });
 
   test('a file over 16 MB is refused without being read', async () => {

@@ -25,6 +25,8 @@ export type LibraryEntry = Readonly<{
   displayName: string;
   /** The name in the cloud or at import; empty for a module that was created on this device. */
   fileName: string;
+  /** The summary's search text plus the folded file name. */
+  searchText: string;
   /** In bytes. */
   size: number;
   modifiedAtMs: number;

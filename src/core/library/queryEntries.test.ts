@@ -5,11 +5,12 @@ import { summarizeModuleFile } from './summarizeModuleFile';
 
 function buildEntry(moduleOptions, properties) {
   const summary = summarizeModuleFile(serializeModule(buildModule(moduleOptions)));
-  return { displayName: summary.name, fileName: '', cloudStatus: null, summary, ...properties };
+  const { name: displayName, searchText } = summary;
+  return { displayName, searchText, cloudStatus: null, summary, ...properties };
 }
 
 const ENTRIES = [
-  buildEntry({ name: 'take 10', orders: [0, 0] }, { modifiedAtMs: 2, fileName: 'Party_mix.mod' }),
+  buildEntry({ name: 'take 10', orders: [0, 0] }, { modifiedAtMs: 2 }),
   buildEntry({ name: 'Take 9', channelCount: 8 }, { modifiedAtMs: 3, cloudStatus: 'synced' }),
   buildEntry(
     { name: "Été's end", samples: [buildSample({ name: 'Pan flute' })] },
@@ -23,7 +24,6 @@ test.each([
   ['a name in any case', 'TAKE', ['take 10', 'Take 9']],
   ['a name without its accents', 'ete', ["Été's end"]],
   ['a typographic apostrophe', 'été’s', ["Été's end"]],
-  ['a file name', 'party_', ['take 10']],
   ['a sample name', 'flute', ["Été's end"]],
   ['words in any order', ' 9  take ', ['Take 9']],
   ['regular expression syntax as text', '.*', []],

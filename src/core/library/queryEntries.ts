@@ -44,10 +44,7 @@ export function filterEntries(
     (entry) => location === 'all' || location === (entry.cloudStatus ? 'cloud' : 'device'),
   );
   for (const word of foldText(query).match(/\S+/g) ?? []) {
-    matches = matches.filter(
-      (entry) =>
-        entry.summary?.searchText.includes(word) || foldText(entry.fileName).includes(word),
-    );
+    matches = matches.filter((entry) => entry.searchText.includes(word));
   }
   return matches;
 }

@@ -1,4 +1,5 @@
 import { getDisplayName, type LibraryEntry } from '../../core/library/LibraryEntry';
+import { foldText } from '../../core/library/queryEntries';
 import { summarizeModuleFile } from '../../core/library/summarizeModuleFile';
 import type { AtomicFileStorage } from './AtomicFileStorage';
 import type { CloudLink, CloudLinks } from './CloudLinks';
@@ -153,8 +154,16 @@ export class LibraryScanner {
     const record = this.index.getRecord(id);
     const summary = record?.summary ?? null;
     const fileName = this.linksById.get(id)?.fileName ?? getOriginalFileName(id);
-    const displayName = getDisplayName(summary?.name ?? '', fileName);
-    const isUnsupported = record?.summary === null;
-    return { id, displayName, fileName, size, modifiedAtMs, cloudStatus, summary, isUnsupported };
+    return {
+      id,
+      displayName: getDisplayName(summary?.name ?? '', fileName),
+      fileName,
+      searchText: `${foldText(fileName)} ${summary?.searchText ?? ''}`,
+      size,
+      modifiedAtMs,
+      cloudStatus,
+      summary,
+      isUnsupported: record?.summary === null,
+    };
   }
 }
