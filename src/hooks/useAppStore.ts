@@ -8,11 +8,10 @@ export type AppContextValue = { services: Services; stores: Stores };
 
 type StoreName = keyof Stores;
 type StoreStates = { [Name in StoreName]: ExtractState<Stores[Name]> };
-type Actions<State> = {
-  [
-    Key in keyof State as State[Key] extends (...parameters: never[]) => unknown ? Key : never
-  ]: State[Key];
-};
+type ActionName<State> = {
+  [Key in keyof State]: State[Key] extends (...parameters: never[]) => unknown ? Key : never;
+}[keyof State];
+type Actions<State> = Pick<State, ActionName<State>>;
 
 export const AppContext = createContext<AppContextValue | null>(null);
 
@@ -31,17 +30,20 @@ export function useStores(): Stores {
   return useAppContext().stores;
 }
 
+function useNamedStore<Name extends StoreName>(storeName: Name): StoreApi<StoreStates[Name]> {
+  const stores: { [Key in StoreName]: StoreApi<StoreStates[Key]> } = useStores();
+  return stores[storeName];
+}
+
 /** Renders again when the selected value changes. */
 export function useAppStore<Name extends StoreName, Selected>(
   storeName: Name,
   selector: (state: StoreStates[Name]) => Selected,
 ): Selected {
-  const stores: { [Key in StoreName]: StoreApi<StoreStates[Key]> } = useStores();
-  const store: StoreApi<StoreStates[Name]> = stores[storeName];
-  return useStore(store, selector);
+  return useStore(useNamedStore(storeName), selector);
 }
 
 /** Returns the store's functions, which never change, without subscribing. */
 export function useActions<Name extends StoreName>(storeName: Name): Actions<StoreStates[Name]> {
-  return useStores()[storeName].getState() as Actions<StoreStates[Name]>;
+  return useNamedStore(storeName).getState();
 }

@@ -58,7 +58,7 @@ export function createStores(services: Services): Stores {
   const midi = createMidiStore({ ...common, playback, noteInput });
   const link = createLinkStore({ ...common, playback });
   const recorder = createRecorderStore({ ...common, playback, link });
-  const audioExport = createAudioExportStore({ ...common, playback });
+  const audioExport = createAudioExportStore(common);
   const hardware = createHardwareStore({ ...common, playback, library, audioExport });
   const retro = createRetroStore({ ...common, library });
   connectInterAppOutput(common);
