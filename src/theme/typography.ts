@@ -17,8 +17,8 @@ export const FONT_FILES = {
 const MEDIUM: TextStyle = { fontFamily: 'PlusJakartaSans_500Medium' };
 const SEMIBOLD: TextStyle = { fontFamily: 'PlusJakartaSans_600SemiBold' };
 const BOLD: TextStyle = { fontFamily: 'PlusJakartaSans_700Bold' };
-const MONO: TextStyle = { fontFamily: 'JetBrainsMono_500Medium', fontVariant: ['no-contextual'] };
-const MONO_BOLD: TextStyle = { ...MONO, fontFamily: 'JetBrainsMono_700Bold' };
+const MONO: TextStyle = { fontFamily: 'JetBrainsMono_500Medium' };
+const MONO_BOLD: TextStyle = { fontFamily: 'JetBrainsMono_700Bold' };
 
 export const TEXT_STYLES = StyleSheet.create({
   largeTitle: { ...BOLD, fontSize: 28, lineHeight: 36, letterSpacing: -0.6 },

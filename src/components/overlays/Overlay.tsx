@@ -73,6 +73,7 @@ export function Overlay({ onDismiss, children }: Props): ReactNode {
     <Portal name={id}>
       <View
         key={id}
+        collapsable={false}
         aria-hidden={overlayIds.slice(0, -1).includes(id)}
         onAccessibilityEscape={onDismiss}
         style={StyleSheet.absoluteFill}

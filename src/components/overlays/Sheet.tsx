@@ -81,9 +81,10 @@ export function Sheet({
         topInset={insets.top + SPACING.sm}
         onClose={onClose}
         backdropComponent={SheetBackdrop}
-        backgroundStyle={styles.background}
+        // The sheet paints its own background: on Android, a tap passes through a view without one.
+        backgroundComponent={null}
         handleIndicatorStyle={styles.handle}
-        style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }}
+        style={[styles.background, { marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }]}
       >
         {isList ? (
           <View style={[styles.fill, { paddingBottom }]}>
@@ -112,7 +113,7 @@ const useStyles = createStyleHook((palette) => ({
     backgroundColor: palette.surface,
     borderColor: palette.border,
     borderWidth: 1,
-    borderRadius: 0,
+    borderBottomWidth: 0,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
   },
