@@ -1,4 +1,5 @@
 import { Portal, PortalProvider } from '@gorhom/portal';
+import { NavigationContext } from '@react-navigation/native';
 import {
   createContext,
   type ReactNode,
@@ -59,6 +60,7 @@ type Props = {
 export function Overlay({ onDismiss, children }: Props): ReactNode {
   const id = useId();
   const { overlayIds, setOverlayIds } = useOverlayStack();
+  const navigation = useContext(NavigationContext);
   const { system } = useServices();
   const dismissOverlay = useStableCallback(onDismiss);
 
@@ -68,6 +70,9 @@ export function Overlay({ onDismiss, children }: Props): ReactNode {
   }, [id, setOverlayIds]);
 
   useEffect(() => system.interceptBackButton(dismissOverlay), [system, dismissOverlay]);
+
+  // A module from another app opens the editor, which must not appear under another screen's sheet.
+  useEffect(() => navigation?.addListener('blur', dismissOverlay), [navigation, dismissOverlay]);
 
   return (
     <Portal name={id}>
