@@ -13,7 +13,12 @@ import {
   getFrameIndexAt,
   getFrameTimeMs,
 } from './audioClock';
-import type { AudioClock, AudioEngine, AudioStreamName } from './AudioEngine';
+import {
+  type AudioClock,
+  type AudioEngine,
+  type AudioStreamName,
+  PROGRESS_INTERVAL_MS,
+} from './AudioEngine';
 
 const QUEUE_DURATION_MS = 400;
 /** Played blocks stay available for lookups by timestamp, behind a slow wireless output too. */
@@ -87,6 +92,15 @@ export class RewindableStream<Source extends BlockSource<Source>> {
   /** Makes a rewind due `minIntervalMs` after the previous one. */
   requestRewind(minIntervalMs: number): void {
     this.dueRewindTimeMs = Math.min(this.dueRewindTimeMs, this.lastRewindTimeMs + minIntervalMs);
+  }
+
+  /** The latest time from which `requestRewind(minIntervalMs)` would replace the sound. */
+  getRewindTimeMs(minIntervalMs: number): number {
+    const clock = this.engine.getClock();
+    const dueTimeMs = this.lastRewindTimeMs + minIntervalMs + PROGRESS_INTERVAL_MS;
+    const delayMs = Math.max(dueTimeMs - this.engine.getTimeMs(), 0) + WRITE_MARGINS_MS[0];
+    const frameIndex = getFirstWritableFrameIndex(clock) + BLOCK_FRAME_COUNT;
+    return getFrameTimeMs(clock, this.sampleRate, frameIndex) + delayMs;
   }
 
   rewindIfDue(): void {

@@ -70,6 +70,10 @@ export class SongPlayer {
     }
   }
 
+  getEditAudibleTimeMs(): number | null {
+    return this.song?.stream.getRewindTimeMs(MIN_REWIND_INTERVAL_MS) ?? null;
+  }
+
   /** The sequencer's state after the tick that is audible at `timeMs`. */
   getAudibleSequencer(timeMs = this.scheduler.engine.getTimeMs()): Sequencer | null {
     const location = this.song?.stream.locateTime(timeMs);

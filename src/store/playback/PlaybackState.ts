@@ -43,13 +43,15 @@ export type PlaybackState = {
   stopPreview(previewId: string): void;
 
   // Poll these three once per animation frame; their values are not part of the state.
-  /** The tick that is audible now, or at `timeMs` within the last second; null when stopped. */
+  /** The tick audible now, or at a queued `timeMs` or one in the last second; null when stopped. */
   getAudiblePosition(timeMs?: number): PlaybackPosition | null;
   /** Per channel, `pointCount` values in -1..1, or none while it is silent. Empty when stopped. */
   getScopePoints(pointCount: number): number[][];
   /** The audible byte index of the newest preview; null when none sounds. */
   getPreviewPlayhead(): number | null;
 
+  /** The time from which an edit made now is audible; null unless a song plays. */
+  getEditAudibleTimeMs(): number | null;
   addPlaybackListener<Name extends keyof PlaybackEvents>(
     eventName: Name,
     listener: PlaybackEvents[Name],

@@ -202,6 +202,7 @@ export function createPlaybackStore({
 
     getScopePoints: (pointCount) => songPlayer.getScopePoints(pointCount),
     getPreviewPlayhead: () => previewPlayer.getPlayhead(),
+    getEditAudibleTimeMs: () => songPlayer.getEditAudibleTimeMs(),
     getSongBeat: (timeMs) => songPlayer.getSongBeat(timeMs),
     addPlaybackListener: (eventName, listener) => scheduler.events.on(eventName, listener),
 
