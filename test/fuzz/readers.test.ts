@@ -9,7 +9,7 @@ import { serializeModule } from '../../src/core/mod-format/serializeModule';
 import { AudioFileError } from '../../src/core/sampling/audio-files/AudioFileError';
 import { convertPcmToSample } from '../../src/core/sampling/convertPcmToSample';
 import { decodeAudioFile } from '../../src/core/sampling/decodeAudioFile';
-import { build8svx, buildAiff, buildChunk, buildWav } from '../support/audioFiles';
+import { build8svx, buildAiff, buildCaf, buildChunk, buildWav } from '../support/audioFiles';
 import { buildModule, buildSample } from '../support/buildModule';
 import { findSampleViolation } from '../support/findSampleViolation';
 
@@ -39,6 +39,8 @@ const AUDIO_FILES = [
   buildAiff({ data, bitDepth: 64, compression: 'fl64' }),
   build8svx({ data, oneShotLength: 8, repeatLength: 24, octaveCount: 2 }),
   build8svx({ data, compression: 1, channelMask: 6 }),
+  buildCaf({ data }),
+  buildCaf({ data, flags: 3, bitDepth: 32 }),
 ];
 
 /** `fieldOffsets` selects the bytes that decide the file's layout, which half of the changes hit. */

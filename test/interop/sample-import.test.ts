@@ -113,6 +113,9 @@ test.each([
   ['.aiff', '-b 32'],
   ['.aifc', '-e float -b 32'],
   ['.8svx', '-c 2'],
+  ['.caf', '-b 8'],
+  ['.caf', '-b 24 -c 2'],
+  ['.caf', '-b 32'],
 ])(
   'a %s file that sox writes with %s decodes to the frames that sox reads',
   (extension, options) => {

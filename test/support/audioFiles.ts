@@ -83,3 +83,23 @@ export function build8svx(options) {
   ];
   return new Uint8Array(buildChunk('BE', 'FORM', '8SVX', ...chunks));
 }
+
+/** Mono at 44,100 Hz. In `flags`, 1 is float and 2 is little-endian. */
+export function buildCaf({ data, formatId = 'lpcm', flags = 0, bitDepth = 16, isStreamed }) {
+  const buildCafChunk = (id, body, size = [0, body.length]) =>
+    Buffer.concat([Buffer.from(id), encodeIntegers('BE', 4, ...size), body]);
+  const description = Buffer.concat([
+    encodeIntegers('BE', 4, 0x40e5_8880, 0),
+    Buffer.from(formatId),
+    encodeIntegers('BE', 4, flags, bitDepth / 8, 1, 1, bitDepth),
+  ]);
+  const audio = Buffer.concat([Buffer.alloc(4), Buffer.from(data)]);
+  return new Uint8Array(
+    Buffer.concat([
+      Buffer.from('caff\0\x01\0\0'),
+      buildCafChunk('desc', description),
+      buildCafChunk('free', Buffer.alloc(7)),
+      buildCafChunk('data', audio, isStreamed ? [-1, -1] : undefined),
+    ]),
+  );
+}

@@ -2,10 +2,8 @@ import type { Job } from '../common/Job';
 import type { PcmAudio } from '../common/PcmAudio';
 import type { Sample } from '../mod-format/Module';
 import { convertToBaseRate, createSample } from '../sampling/convertPcmToSample';
-import { FULL_SCALE, getPeakLevel, quantizeFrames } from '../sampling/quantization';
+import { FULL_SCALE, getPeakLevel, quantizeFrames, SILENCE_LEVEL } from '../sampling/quantization';
 
-/** -60 dB. */
-const SILENCE_LEVEL = 0.001;
 /** 30 dB. */
 const MAX_GAIN = 32;
 

@@ -25,6 +25,16 @@ test('channels are averaged to mono', () => {
   expect(sample.data).toEqual(Int8Array.of(32, 0));
 });
 
+test('out-of-phase stereo does not cancel', () => {
+  const { sample } = convertAudio([Float32Array.of(0.5, -0.25), Float32Array.of(-0.5, 0.25)]);
+  expect(sample.data).toEqual(Int8Array.of(64, -32));
+});
+
+test('quiet audio uses all 8 bits, at a lower volume', () => {
+  const { sample } = convertAudio([Float32Array.of(0.003, -0.001)]);
+  expect(sample).toMatchObject({ data: Int8Array.of(127, -42), volume: 8 });
+});
+
 test('levels are rounded and clipped to 8 bits', () => {
   const { sample } = convertAudio([Float32Array.of(1, -1.5, 1.6 / 128, -1.6 / 128)]);
   expect(sample.data).toEqual(Int8Array.of(127, -128, 2, -2));

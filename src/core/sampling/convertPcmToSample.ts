@@ -9,7 +9,8 @@ import {
 import { normalizeName } from '../mod-format/names';
 import { BASE_SAMPLE_RATE } from '../mod-format/notes';
 import { getRangeLength, type LoopedPcmAudio, roundToEven } from './FrameRange';
-import { quantizeFrames } from './quantization';
+import { mixToMono } from './mixToMono';
+import { getPeakLevel, normalizeFrames, quantizeFrames, SILENCE_LEVEL } from './quantization';
 import { resampleAudio } from './resampleAudio';
 import { roundLoopLength, scaleLoop, setLoop } from './sampleLoop';
 
@@ -20,7 +21,8 @@ export const MAX_SAMPLE_DURATION_SECONDS = MAX_SAMPLE_LENGTH / BASE_SAMPLE_RATE;
 export const MAX_SOURCE_DURATION_SECONDS = Math.ceil(MAX_SAMPLE_DURATION_SECONDS);
 
 const MAX_SINGLE_CYCLE_FRAME_COUNT = 2048;
-const MIX_BLOCK_LENGTH = 16_384;
+/** -18 dB, which uses 5 of the 8 bits. */
+const QUIET_LEVEL = 0.125;
 
 export type SampleResult = {
   sample: Sample;
@@ -28,12 +30,20 @@ export type SampleResult = {
   isTruncated: boolean;
 };
 
-/** Mixes `audio` to mono and converts it to 8 bits at `BASE_SAMPLE_RATE`, keeping its loop. */
+/**
+ * Mixes `audio` to mono and converts it to 8 bits at `BASE_SAMPLE_RATE`, keeping its loop. Audio
+ * below `QUIET_LEVEL` is normalized first, and its volume plays it at that level.
+ */
 export function* convertPcmToSample(audio: LoopedPcmAudio, name: string): Job<SampleResult> {
   const frames = yield* convertToBaseRate(audio);
-  const { sample, isTruncated } = createSample(quantizeFrames(frames), name);
+  const peakLevel = getPeakLevel(frames);
+  const isQuiet = peakLevel >= SILENCE_LEVEL && peakLevel < QUIET_LEVEL;
+  yield 1;
+  const data = isQuiet ? normalizeFrames(frames) : quantizeFrames(frames);
+  const volume = isQuiet ? MAX_VOLUME * QUIET_LEVEL : MAX_VOLUME;
+  const { sample, isTruncated } = createSample(data, name);
   const loop = audio.loop && scaleLoop(audio.loop, getOutputRate(audio) / audio.sampleRate);
-  return { sample: setLoop(sample, loop), isTruncated };
+  return { sample: setLoop({ ...sample, volume }, loop), isTruncated };
 }
 
 /** Returns a one-shot at full volume. `data` is padded to an even length and cut at the limit. */
@@ -67,21 +77,4 @@ function getOutputRate({ sampleRate, channelData, loop }: LoopedPcmAudio): numbe
     loop && getRangeLength(loop) === frameCount && frameCount <= MAX_SINGLE_CYCLE_FRAME_COUNT;
   if (!isSingleCycle) return BASE_SAMPLE_RATE;
   return (sampleRate * roundLoopLength((frameCount * BASE_SAMPLE_RATE) / sampleRate)) / frameCount;
-}
-
-function* mixToMono(channels: Float32Array[]): Job<Float32Array> {
-  if (channels.length === 1) return channels[0];
-  const gain = 1 / channels.length;
-  const monoFrames = new Float32Array(channels[0].length);
-  for (let start = 0; start < monoFrames.length; start += MIX_BLOCK_LENGTH) {
-    yield start / monoFrames.length;
-    const block = monoFrames.subarray(start, start + MIX_BLOCK_LENGTH);
-    for (const frames of channels) addFrames(block, frames.subarray(start), gain);
-  }
-  return monoFrames;
-}
-
-function addFrames(output: Float32Array, input: Float32Array, gain: number): void {
-  const length = output.length;
-  for (let index = 0; index < length; index++) output[index] += input[index] * gain;
 }

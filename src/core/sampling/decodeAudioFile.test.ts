@@ -1,6 +1,7 @@
 import {
   build8svx,
   buildAiff,
+  buildCaf,
   buildChunk,
   buildWav,
   encodeIntegers,
@@ -37,6 +38,25 @@ describe('WAV', () => {
       expect(decodeAudioFile(bytes)).toEqual(decodeAudioFile(buildWav()));
     },
   );
+
+  test('an ID3v1 tag after streamed data is not audio', () => {
+    const bytes = Buffer.concat([buildWav(), Buffer.from('TAG'.padEnd(128))]);
+    bytes.set(encodeIntegers('LE', 4, -1), 40);
+    expect(decodeAudioFile(bytes)).toEqual(decodeAudioFile(buildWav()));
+  });
+
+  test('an ID3v2 tag before the file changes nothing', () => {
+    const bytes = Buffer.concat([Buffer.from('ID3\x04\0\0\0\0\0\x02ab'), buildWav()]);
+    expect(decodeAudioFile(bytes)).toEqual(decodeAudioFile(buildWav()));
+  });
+
+  test('RF64 data has the size that its ds64 chunk gives', () => {
+    const sizeChunk = buildChunk('LE', 'ds64', encodeIntegers('LE', 4, 0, 0, 128, 0, 64, 0, 0));
+    const bytes = Buffer.concat([buildWav({ chunkBeforeData: sizeChunk }), oddChunk]);
+    bytes.write('RF64');
+    bytes.set(encodeIntegers('LE', 4, -1), bytes.indexOf('data') + 4);
+    expect(decodeAudioFile(bytes)).toEqual(decodeAudioFile(buildWav()));
+  });
 
   test('the loop includes its last frame', () => {
     expect(decodeAudioFile(buildWav({ loop: [8, 31] })).loop).toEqual({ start: 8, end: 32 });
@@ -112,6 +132,22 @@ describe('8SVX', () => {
   test('Fibonacci deltas accumulate from the initial level', () => {
     const bytes = build8svx({ data: [0, 10, 0xf9, 0x08], compression: 1 });
     expect(decodeLevels(bytes)).toEqual([[31, 32, -2, -2]]);
+  });
+});
+
+describe('CAF', () => {
+  test.each([
+    ['big-endian 16-bit', { data: encodeIntegers('BE', 2, 0x4000, -0x2000) }],
+    ['little-endian 16-bit', { data: encodeIntegers('LE', 2, 0x4000, -0x2000), flags: 2 }],
+    ['8-bit', { data: [64, -32], flags: 2, bitDepth: 8 }],
+    ['little-endian float', { data: Float32Array.of(0.5, -0.25).buffer, flags: 3, bitDepth: 32 }],
+    ['streamed', { data: [64, -32], bitDepth: 8, isStreamed: true }],
+  ])('%s data is decoded', (_, options) => {
+    expect(decodeLevels(buildCaf(options))).toEqual([[64, -32]]);
+  });
+
+  test('a file that ends in its data is refused', () => {
+    expectError(buildCaf({ data: [1, 2, 3, 4] }).subarray(0, -1), { code: 'truncated-file' });
   });
 });
 

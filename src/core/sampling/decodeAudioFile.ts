@@ -1,9 +1,15 @@
 import { MIN_LOOP_LENGTH } from '../mod-format/Module';
-import { assertHeaderField, AudioFileError } from './audio-files/AudioFileError';
-import { parseContainer, readId } from './audio-files/chunks';
+import {
+  assertHeaderField,
+  AudioFileError,
+  UnsupportedEncodingError,
+} from './audio-files/AudioFileError';
+import { readId } from './audio-files/chunks';
 import { parse8svx } from './audio-files/parse8svx';
 import { parseAiff } from './audio-files/parseAiff';
+import { parseCaf } from './audio-files/parseCaf';
 import { parseWav } from './audio-files/parseWav';
+import { skipId3Tag } from './audio-files/skipId3Tag';
 import type { FrameRange, LoopedPcmAudio } from './FrameRange';
 
 const MIN_SAMPLE_RATE = 1000;
@@ -12,26 +18,28 @@ const MAX_CHANNEL_COUNT = 64;
 
 const PARSERS_BY_SIGNATURE = new Map([
   ['RIFF WAVE', parseWav],
+  ['RF64 WAVE', parseWav],
   ['FORM AIFF', parseAiff],
   ['FORM AIFC', parseAiff],
   ['FORM 8SVX', parse8svx],
+  ['caff desc', parseCaf],
 ]);
 
 /**
- * Decodes the first `maxDurationSeconds` of a WAV, AIFF or IFF 8SVX file, which is recognized by
- * its content. Throws `AudioFileError`.
+ * Decodes the first `maxDurationSeconds` of a WAV, AIFF, IFF 8SVX or uncompressed CAF file, which
+ * is recognized by its content. Throws `AudioFileError`.
  */
 export function decodeAudioFile(bytes: Uint8Array, maxDurationSeconds = Infinity): LoopedPcmAudio {
   if (bytes.length === 0) throw new AudioFileError('no-audio', 'bytes is empty');
-  const signature = `${readId(bytes, 0)} ${readId(bytes, 8)}`;
+  const file = skipId3Tag(bytes);
+  const signature = `${readId(file, 0)} ${readId(file, 8)}`;
+  if (signature === 'RIFX WAVE') throw new UnsupportedEncodingError('big-endian WAV');
   const parseAudio = PARSERS_BY_SIGNATURE.get(signature);
   if (!parseAudio) {
     throw new AudioFileError('unknown-format', `signature ${JSON.stringify(signature)} is unknown`);
   }
 
-  const { sampleRate, channelCount, isFloat, loop, decodeFrames } = parseAudio(
-    parseContainer(bytes),
-  );
+  const { sampleRate, channelCount, isFloat, loop, decodeFrames } = parseAudio(file);
   assertHeaderField('sampleRate', sampleRate, MIN_SAMPLE_RATE, MAX_SAMPLE_RATE);
   assertHeaderField('channelCount', channelCount, 1, MAX_CHANNEL_COUNT);
 

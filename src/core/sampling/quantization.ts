@@ -1,5 +1,7 @@
 /** The 8-bit magnitude of a floating-point level of 1. */
 export const FULL_SCALE = 128;
+/** Audio whose peak is below this level, -60 dB, counts as silent. */
+export const SILENCE_LEVEL = 0.001;
 const MIN_LEVEL = -128;
 const MAX_LEVEL = 127;
 

@@ -1,9 +1,8 @@
 import { buildModule, buildSample } from '../../../test/support/buildModule';
 import { createTone, measureFrequency } from '../../../test/support/signals';
 import { completeJob } from '../common/Job';
-import { EMPTY_SAMPLE } from '../mod-format/Module';
 import { getPeakLevel, normalizeFrames } from './quantization';
-import { findFreeSlot, renderRangeToSample } from './renderRangeToSample';
+import { renderRangeToSample } from './renderRangeToSample';
 
 const sine = buildSample({
   data: normalizeFrames(createTone({ frequencyHz: 1, sampleRate: 64 })),
@@ -43,13 +42,4 @@ test('rows that last longer than a slot are truncated', () => {
 
 test('silent cells give no sample', () => {
   expect(renderChannel({ 0: 'C-3 01' }, 2)).toBeNull();
-});
-
-test('a free slot has no data, no name and no cell that uses it', () => {
-  const samples = [sine, { ...EMPTY_SAMPLE, name: 'Greetings to all' }];
-  expect(findFreeSlot(buildModule({ samples, patterns: [{ 0: 'C-3 03' }] }))).toBe(4);
-});
-
-test('a module with 31 samples has no free slot', () => {
-  expect(findFreeSlot(buildModule({ samples: new Array(31).fill(sine) }))).toBeUndefined();
 });

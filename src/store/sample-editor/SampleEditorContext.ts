@@ -14,7 +14,7 @@ import type { SampleEditorValues } from './SampleEditorState';
 const MAX_SNAP_DISTANCE = 256;
 
 export type SampleEditorDependencies = {
-  services: Pick<Services, 'audioShare' | 'fileExchange'>;
+  services: Pick<Services, 'audioShare' | 'fileExchange' | 'system'>;
   toast: ToastStore;
   settings: SettingsStore;
   document: DocumentStore;

@@ -1,6 +1,5 @@
-import { FakeAudioShare } from '../../../dev/fakes/FakeAudioShare';
-import { FakeFileExchange } from '../../../dev/fakes/FakeFileExchange';
-import { buildWav } from '../../../test/support/audioFiles';
+import { createFakeServices } from '../../../dev/createFakeServices';
+import { buildCaf, buildWav } from '../../../test/support/audioFiles';
 import { buildModule, buildSample } from '../../../test/support/buildModule';
 import { createEditorStores } from '../../../test/support/createEditorStores';
 import { createNoise, createTone } from '../../../test/support/signals';
@@ -43,7 +42,7 @@ async function finishTask(task) {
 
 beforeEach(() => {
   jest.useFakeTimers();
-  services = { audioShare: new FakeAudioShare(), fileExchange: new FakeFileExchange() };
+  services = createFakeServices();
   const editorStores = createEditorStores().stores;
   stores = {
     ...editorStores,
@@ -160,10 +159,28 @@ describe('undo', () => {
     expect(getSample()).toBe(RAMP);
   });
 
-  test('is no longer offered in a toast after a later edit', () => {
-    actions.renameSample('Saw');
-    actions.reverseSelection();
-    expect(getToast()).toBeNull();
+  describe.each([
+    ['a later edit', () => actions.reverseSelection()],
+    ['the Undo button', () => stores.document.getState().undoSampleEdit()],
+    ['opening another module', () => openSamples([TONE])],
+  ])('after %s', (_, changeDocument) => {
+    beforeEach(() => {
+      actions.setSampleField('volume', 10);
+      actions.renameSample('Saw');
+    });
+
+    test('is no longer offered in a toast', () => {
+      changeDocument();
+      expect(getToast()).toBeNull();
+    });
+
+    test('ignores a late press on the dismissed toast', () => {
+      const { action } = getToast();
+      changeDocument();
+      actions.setSampleField('volume', 20);
+      action.onPress();
+      expect(getSample().volume).toBe(20);
+    });
   });
 });
 
@@ -171,10 +188,28 @@ describe('tasks', () => {
   test('an MP3 with the wrong extension goes to the platform decoder', async () => {
     services.audioShare.decodedAudio = {
       sampleRate: 44_100,
-      channelData: [new Float32Array(44_100)],
+      channelData: [createNoise(44_100)],
     };
     await finishTask(startImport(encodeLatin1('\xff\xfb\x90\x00'), 'Vocal.WAV'));
     expect([getSample().name, getSample().data.length]).toEqual(['Vocal', 16_574]);
+  });
+
+  test('a compressed CAF file goes to the iOS decoder', async () => {
+    services.audioShare.decodedAudio = { sampleRate: 16_574, channelData: [createNoise(100)] };
+    await finishTask(startImport(buildCaf({ data: [], formatId: 'alac' })));
+    expect(getSample().data).toHaveLength(100);
+  });
+
+  test('a compressed CAF file is refused with its cause on Android', async () => {
+    services.system.platform = 'android';
+    await finishTask(startImport(buildCaf({ data: [], formatId: 'alac' })));
+    expect(getToast().detail).toMatch('compressed CAF');
+  });
+
+  test('a file that holds only dither is refused as silent', async () => {
+    await finishTask(startImport(buildWav({ data: Int16Array.of(0, 1, -1, 0).buffer })));
+    expect(getToast().detail).toMatch('It is silent');
+    expect(getSample()).toBe(RAMP);
   });
 
   test.each([

@@ -30,7 +30,8 @@ function watchCurrentSample(
     if (changedIndex < 0) return;
 
     // Undo can change any slot, and the user must see what it changed.
-    editor.getState().selectSample(changedIndex + 1);
+    const { sampleNumber, selectSample } = editor.getState();
+    if (sampleNumber !== changedIndex + 1) selectSample(changedIndex + 1);
     const hasSameLength =
       samples[changedIndex].data.length === previousSamples[changedIndex].data.length;
     if (hasSameLength) tasks.cancelTask();

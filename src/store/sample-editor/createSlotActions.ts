@@ -3,7 +3,8 @@ import { getSampleLabel } from '../../core/mod-format/getSampleLabel';
 import { EMPTY_SAMPLE, MAX_SAMPLE_NAME_LENGTH } from '../../core/mod-format/Module';
 import { normalizeName } from '../../core/mod-format/names';
 import { encodeSampleAsWav, encodeSampleForClipboard } from '../../core/sampling/exportSample';
-import { findFreeSlot, renderRangeToSample } from '../../core/sampling/renderRangeToSample';
+import { findFreeSlot } from '../../core/sampling/findFreeSlot';
+import { renderRangeToSample } from '../../core/sampling/renderRangeToSample';
 import { WAV_MIME_TYPE, writeTemporaryFile } from '../../services/export/FileContent';
 import { type JobOptions, runSlicedJob } from '../../services/jobs/runSlicedJob';
 import {
@@ -27,8 +28,8 @@ import type { TaskRunner } from './TaskRunner';
 const CLIPBOARD_SAMPLE_NAME = 'Pasted audio';
 
 export function createSlotActions(context: SampleEditorContext, tasks: TaskRunner): SlotActions {
-  const { document, editor, settings } = context;
-  const { audioShare, fileExchange } = context.services;
+  const { services, document, editor, settings } = context;
+  const { audioShare, fileExchange } = services;
   const { showToast } = context.toast.getState();
 
   function fillSlot(replacement: Replacement, sampleNumber = editor.getState().sampleNumber): void {
@@ -45,14 +46,14 @@ export function createSlotActions(context: SampleEditorContext, tasks: TaskRunne
     if (!file) return;
     options.onProgress(0);
     const bytes = await readAudioFile(file);
-    fillSlot(await importAudio(audioShare, { fileName: file.name, bytes }, options));
+    fillSlot(await importAudio(services, { fileName: file.name, bytes }, options));
   }
 
   async function pasteAudio(options: Required<JobOptions>): Promise<void> {
     const { fileName, bytes } = await audioShare.pasteAudioFile(MAX_AUDIO_FILE_SIZE);
     options.onProgress(0);
     const file = { fileName: fileName ?? CLIPBOARD_SAMPLE_NAME, bytes };
-    fillSlot(await importAudio(audioShare, file, options));
+    fillSlot(await importAudio(services, file, options));
   }
 
   async function copyAudio(options: JobOptions): Promise<void> {

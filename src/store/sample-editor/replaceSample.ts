@@ -15,15 +15,22 @@ export function replaceSample(
   const { commitSample, undoSampleEdit } = document.getState();
   // A copy is a history step even when the slot already holds `sample`, so Undo has its own step.
   commitSample(sampleNumber, { ...sample });
+  const { samples } = document.getState().module;
+  const isLatestEdit = (): boolean => document.getState().module.samples === samples;
+
+  function undoReplacement(): void {
+    if (isLatestEdit()) undoSampleEdit();
+  }
+
   const undoToast: Toast = {
     ...(isTruncated ? SAMPLE_TOASTS.truncated : { kind: 'success', message }),
-    action: { label: 'Undo', onPress: undoSampleEdit },
+    action: { label: 'Undo', onPress: undoReplacement },
   };
   toast.getState().showToast(undoToast);
 
   // After another change, Undo would revert that change instead.
-  const unsubscribe = document.subscribe((state, previousState) => {
-    if (state.module.samples === previousState.module.samples) return;
+  const unsubscribe = document.subscribe(() => {
+    if (isLatestEdit()) return;
     unsubscribe();
     if (toast.getState().currentToast === undoToast) toast.getState().dismissToast();
   });

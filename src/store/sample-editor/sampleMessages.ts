@@ -11,6 +11,7 @@ import { MAX_AUDIO_FILE_SIZE } from '../../services/sampling/importAudio';
 import type { StorageErrorCode } from '../../services/storage/StorageError';
 import type { Toast } from '../toast/createToastStore';
 
+const SLOT_DURATION = `${MAX_SAMPLE_DURATION_SECONDS.toFixed(1)} seconds`;
 const SIZE_LIMIT_CAUSE = `It is larger than ${formatFileSize(MAX_AUDIO_FILE_SIZE)}. Cut out the part you need first.`;
 
 const CAUSES_BY_CODE: Record<string, string | undefined> = {
@@ -18,6 +19,7 @@ const CAUSES_BY_CODE: Record<string, string | undefined> = {
   'truncated-file': 'The file is cut short. Its download may have stopped early.',
   'invalid-header': 'The file’s header is damaged.',
   'no-audio': 'The file has no audio in it.',
+  'silent-audio': `It is silent, or its sound starts after the ${SLOT_DURATION} that a slot holds.`,
   'file-too-large': SIZE_LIMIT_CAUSE,
   'read-failed': 'The file could not be read. It may not be downloaded yet.',
   'picker-failed': 'The system did not give Rowtone access to the file.',
@@ -45,7 +47,7 @@ export const SAMPLE_TOASTS = {
   truncated: {
     kind: 'warning',
     message: `Truncated to ${formatInteger(MAX_SAMPLE_LENGTH)} bytes`,
-    detail: `A slot holds ${MAX_SAMPLE_DURATION_SECONDS.toFixed(1)} seconds, so the end was cut off.`,
+    detail: `A slot holds ${SLOT_DURATION}, so the end was cut off.`,
   },
   nothingToPaste: createNotice('Nothing to paste', 'Cut or copy part of a sample first.'),
   nothingToTrim: createNotice('Select the part to keep', 'Drag across the waveform, then trim.'),

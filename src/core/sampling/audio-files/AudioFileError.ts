@@ -1,7 +1,12 @@
 import { CodedError } from '../../common/CodedError';
 
 export type AudioFileErrorCode =
-  'unknown-format' | 'unsupported-encoding' | 'truncated-file' | 'invalid-header' | 'no-audio';
+  | 'unknown-format'
+  | 'unsupported-encoding'
+  | 'truncated-file'
+  | 'invalid-header'
+  | 'no-audio'
+  | 'silent-audio';
 
 export class AudioFileError extends CodedError<AudioFileErrorCode> {}
 

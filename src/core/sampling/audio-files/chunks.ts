@@ -9,7 +9,8 @@ const CHUNK_HEADER_SIZE = 8;
 const MIN_PLACEHOLDER_SIZE = 0x7f00_0000;
 const AUDIO_CHUNK_IDS = ['data', 'SSND'];
 /** Bounds the time spent on a damaged file, where every 8 zero bytes read as a chunk. */
-const MAX_CHUNK_COUNT = 1024;
+export const MAX_CHUNK_COUNT = 1024;
+const ID3V1_TAG_SIZE = 128;
 
 export type Chunk = readonly [id: string, body: Uint8Array];
 
@@ -47,10 +48,12 @@ export function parseContainer(bytes: Uint8Array): Container {
 function readChunkBody(bytes: Uint8Array, offset: number): Uint8Array | undefined {
   const start = offset + CHUNK_HEADER_SIZE;
   if (start > bytes.length) return undefined;
-  const size = createView(bytes).getUint32(offset + 4, readId(bytes, 0) === 'RIFF');
+  const size = createView(bytes).getUint32(offset + 4, readId(bytes, 0) !== 'FORM');
   const isPlaceholder = size === 0 || size >= MIN_PLACEHOLDER_SIZE;
-  if (isPlaceholder && AUDIO_CHUNK_IDS.includes(readId(bytes, offset)))
-    return bytes.subarray(start);
+  if (isPlaceholder && AUDIO_CHUNK_IDS.includes(readId(bytes, offset))) {
+    const hasTrailingTag = readId(bytes, bytes.length - ID3V1_TAG_SIZE).startsWith('TAG');
+    return bytes.subarray(start, bytes.length - (hasTrailingTag ? ID3V1_TAG_SIZE : 0));
+  }
   return start + size <= bytes.length ? bytes.subarray(start, start + size) : undefined;
 }
 

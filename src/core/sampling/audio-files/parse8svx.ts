@@ -1,6 +1,6 @@
 import { dequantizeFrames } from '../quantization';
 import { UnsupportedEncodingError } from './AudioFileError';
-import { type Container, createView, getRequiredChunk } from './chunks';
+import { createView, getRequiredChunk, parseContainer } from './chunks';
 import type { EncodedAudio } from './EncodedAudio';
 
 const HEADER_CHUNK = {
@@ -16,7 +16,8 @@ const Compression = { none: 0, fibonacciDelta: 1, exponentialDelta: 2 } as const
 const STEREO_CHANNEL_MASK = 6;
 const FIBONACCI_DELTAS = [-34, -21, -13, -8, -5, -3, -2, -1, 0, 1, 2, 3, 5, 8, 13, 21];
 
-export function parse8svx(container: Container): EncodedAudio {
+export function parse8svx(file: Uint8Array): EncodedAudio {
+  const container = parseContainer(file);
   const header = createView(getRequiredChunk(container, 'VHDR', HEADER_CHUNK.size));
   const body = getRequiredChunk(container, 'BODY');
   const decodeChannel = selectDecoder(header.getUint8(HEADER_CHUNK.compressionOffset));

@@ -4,7 +4,13 @@ import { encodeLatin1 } from '../../common/latin1';
 import { decodeName } from '../../mod-format/names';
 import { type FrameRange, roundToEven } from '../FrameRange';
 import { UnsupportedEncodingError } from './AudioFileError';
-import { type Container, createView, getRequiredChunk, serializeContainer } from './chunks';
+import {
+  type Container,
+  createView,
+  getRequiredChunk,
+  parseContainer,
+  serializeContainer,
+} from './chunks';
 import type { EncodedAudio } from './EncodedAudio';
 
 const COMMON_CHUNK = {
@@ -22,6 +28,8 @@ const INSTRUMENT_CHUNK = {
   size: 20,
 } as const;
 const SOUND_HEADER_SIZE = 8;
+/** 1 as an 80-bit float. The library needs a sample rate, but does not decode with it. */
+const UNIT_SAMPLE_RATE = [0x3f, 0xff, 0x80];
 /** A marker is a 2-byte ID, a 4-byte position and a length-prefixed name, padded to even. */
 const MARKER_NAME_OFFSET = 6;
 
@@ -45,9 +53,10 @@ const UNSUPPORTED_NAMES = new Map([
   ['mac6', 'MACE 6:1'],
 ]);
 
-type Encoding = { compression: string; sampleSize: number; isSigned8Bit: boolean };
+type Encoding = { compression: string; sampleSize: number };
 
-export function parseAiff(container: Container): EncodedAudio {
+export function parseAiff(file: Uint8Array): EncodedAudio {
+  const container = parseContainer(file);
   const common = getRequiredChunk(container, 'COMM', COMMON_CHUNK.compressionOffset);
   const sound = getRequiredChunk(container, 'SSND', SOUND_HEADER_SIZE);
   const view = createView(common);
@@ -58,7 +67,7 @@ export function parseAiff(container: Container): EncodedAudio {
     const frameCount = Math.min(view.getUint32(COMMON_CHUNK.frameCountOffset), maxFrameCount);
     const start = SOUND_HEADER_SIZE + createView(sound).getUint32(0);
     const data = sound.subarray(start, start + frameCount * channelCount * encoding.sampleSize);
-    return decodeAiff(rebuildFile(common, encoding, data)).channelData;
+    return decodeAiffFrames(encoding, channelCount, data);
   }
 
   return {
@@ -76,27 +85,35 @@ function readEncoding(common: Uint8Array): Encoding {
   const encoding = ENCODINGS.get(id);
   if (!encoding) throw new UnsupportedEncodingError(UNSUPPORTED_NAMES.get(id) ?? `AIFF-C ${id}`);
   const { compression } = encoding;
-  if (encoding.sampleSize)
-    return { compression, sampleSize: encoding.sampleSize, isSigned8Bit: false };
+  if (encoding.sampleSize) return { compression, sampleSize: encoding.sampleSize };
 
   const bitDepth = createView(common).getUint16(COMMON_CHUNK.bitDepthOffset);
   if (bitDepth < 1 || bitDepth > 32) throw new UnsupportedEncodingError(`${bitDepth}-bit`);
-  return { compression, sampleSize: Math.ceil(bitDepth / 8), isSigned8Bit: bitDepth <= 8 };
+  return { compression, sampleSize: Math.ceil(bitDepth / 8) };
 }
 
 /** The library needs `COMM` first and whole-byte depths, and it reads 8-bit data as unsigned. */
-function rebuildFile(common: Uint8Array, encoding: Encoding, data: Uint8Array): Uint8Array {
-  const commonBody = new Uint8Array(COMMON_CHUNK.size);
-  commonBody.set(common.subarray(0, COMMON_CHUNK.compressionOffset));
-  commonBody.set(encodeLatin1(encoding.compression), COMMON_CHUNK.compressionOffset);
-  createView(commonBody).setUint16(COMMON_CHUNK.bitDepthOffset, encoding.sampleSize * 8);
+export function decodeAiffFrames(
+  { compression, sampleSize }: Encoding,
+  channelCount: number,
+  data: Uint8Array,
+): Float32Array[] {
+  const common = new Uint8Array(COMMON_CHUNK.size);
+  const view = createView(common);
+  view.setUint16(0, channelCount);
+  view.setUint32(COMMON_CHUNK.frameCountOffset, data.length / (channelCount * sampleSize));
+  view.setUint16(COMMON_CHUNK.bitDepthOffset, sampleSize * 8);
+  common.set(UNIT_SAMPLE_RATE, COMMON_CHUNK.sampleRateOffset);
+  common.set(encodeLatin1(compression), COMMON_CHUNK.compressionOffset);
 
-  const soundBody = new Uint8Array(SOUND_HEADER_SIZE + data.length);
-  soundBody.set(encoding.isSigned8Bit ? data.map((byte) => byte ^ 0x80) : data, SOUND_HEADER_SIZE);
-  return serializeContainer('FORM', 'AIFC', [
-    ['COMM', commonBody],
-    ['SSND', soundBody],
+  const isSigned8Bit = sampleSize === 1 && !compression.endsWith('law');
+  const sound = new Uint8Array(SOUND_HEADER_SIZE + data.length);
+  sound.set(isSigned8Bit ? data.map((byte) => byte ^ 0x80) : data, SOUND_HEADER_SIZE);
+  const file = serializeContainer('FORM', 'AIFC', [
+    ['COMM', common],
+    ['SSND', sound],
   ]);
+  return decodeAiff(file).channelData;
 }
 
 /** Reads a positive 80-bit float. The upper half of its mantissa is enough for a sample rate. */

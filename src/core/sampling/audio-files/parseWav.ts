@@ -3,7 +3,13 @@ import decodeWav from '@audio/decode-wav';
 import { formatHex } from '../../common/formatting';
 import type { FrameRange } from '../FrameRange';
 import { assertHeaderField, UnsupportedEncodingError } from './AudioFileError';
-import { type Container, createView, getRequiredChunk, serializeContainer } from './chunks';
+import {
+  type Container,
+  createView,
+  getRequiredChunk,
+  parseContainer,
+  serializeContainer,
+} from './chunks';
 import type { EncodedAudio } from './EncodedAudio';
 import { FORMAT_CHUNK, FormatTag, SAMPLER_CHUNK } from './wavLayout';
 
@@ -29,23 +35,22 @@ const UNSUPPORTED_NAMES_BY_TAG: Partial<Record<number, string>> = {
   0x674f: 'Ogg Vorbis',
 };
 
+const RF64_DATA_SIZE_OFFSET = 8;
+
 type BlockLayout = { bitDepth: number; blockSize: number; framesPerBlock: number };
 
-export function parseWav(container: Container): EncodedAudio {
+export function parseWav(file: Uint8Array): EncodedAudio {
+  const container = parseContainer(file);
   const format = createView(getRequiredChunk(container, 'fmt ', FORMAT_CHUNK.size));
-  const data = getRequiredChunk(container, 'data');
+  const data = getAudioData(container);
   const formatTag = readFormatTag(format);
   const channelCount = format.getUint16(FORMAT_CHUNK.channelCountOffset, true);
   const layout = readBlockLayout(format, formatTag, channelCount);
 
-  // The library misreads odd-sized chunks and trusts every field, so it gets a rebuilt file.
   function decodeFrames(maxFrameCount: number): Float32Array[] {
     const maxSize = Math.ceil(maxFrameCount / layout.framesPerBlock) * layout.blockSize;
-    const file = serializeContainer('RIFF', 'WAVE', [
-      ['fmt ', createFormatChunk(formatTag, channelCount, layout)],
-      ['data', data.subarray(0, Math.min(maxSize, data.length))],
-    ]);
-    return decodeWav(file).channelData;
+    const blocks = data.subarray(0, Math.min(maxSize, data.length));
+    return decodeWavFrames(formatTag, channelCount, layout, blocks);
   }
 
   return {
@@ -55,6 +60,28 @@ export function parseWav(container: Container): EncodedAudio {
     loop: readLoop(container.chunks.get('smpl')),
     decodeFrames,
   };
+}
+
+/** The library misreads odd-sized chunks and trusts every field, so it gets a rebuilt file. */
+export function decodeWavFrames(
+  formatTag: number,
+  channelCount: number,
+  layout: BlockLayout,
+  data: Uint8Array,
+): Float32Array[] {
+  const file = serializeContainer('RIFF', 'WAVE', [
+    ['fmt ', createFormatChunk(formatTag, channelCount, layout)],
+    ['data', data],
+  ]);
+  return decodeWav(file).channelData;
+}
+
+/** An RF64 file keeps the size of `data` in its `ds64` chunk. */
+function getAudioData(container: Container): Uint8Array {
+  const data = getRequiredChunk(container, 'data');
+  if (!container.chunks.has('ds64')) return data;
+  const sizes = getRequiredChunk(container, 'ds64', RF64_DATA_SIZE_OFFSET + 4);
+  return data.subarray(0, createView(sizes).getUint32(RF64_DATA_SIZE_OFFSET, true) || data.length);
 }
 
 function readFormatTag(format: DataView): number {
