@@ -1,6 +1,7 @@
 import { Skia } from '@shopify/react-native-skia';
 import { screen } from '@testing-library/react-native';
 
+import { CursorBox } from '../../src/screens/pattern-editor/grid/CursorBox';
 import { buildModule } from '../support/buildModule';
 import { loadGridTypeface } from '../support/gridTypeface';
 import { openModule } from '../support/library';
@@ -14,7 +15,9 @@ function measureNoteBrightness(rowIndex) {
   const canvas = surface.getCanvas();
   canvas.drawColor(Skia.Color('black'));
   canvas.translate(0, -rowIndex * rowHeight - 1);
-  canvas.drawPicture(screen.UNSAFE_getAllByType('skPicture').at(-1).props.picture.get());
+  canvas.drawPicture(
+    screen.UNSAFE_getByType(CursorBox).findByType('skPicture').props.picture.get(),
+  );
   const pixels = surface.makeImageSnapshot().readPixels();
   return Math.max(...pixels.filter((_, index) => index % 4 === 0));
 }

@@ -87,6 +87,11 @@ export const GridCanvas = memo(function GridCanvas({ metrics, scroll }: Props): 
           >
             {cells}
           </CursorBox>
+          <Group clip={bodyBounds}>
+            <Group transform={rowTransform}>
+              <Picture picture={pictures.handles} />
+            </Group>
+          </Group>
         </Group>
       </Group>
       <Rect x={0} y={headerHeight - 1} width={width} height={1} color={palette.border} />

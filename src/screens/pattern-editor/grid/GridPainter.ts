@@ -6,7 +6,6 @@ import {
   type SkTypeface,
 } from '@shopify/react-native-skia';
 
-import type { CellRange } from '../../../core/editing/cellRange';
 import { type Row, ROW_COUNT } from '../../../core/mod-format/Module';
 import type { Palette } from '../../../theme/palettes';
 import { createPaint } from './createPaint';
@@ -62,7 +61,8 @@ export class GridPainter {
       this.drawRows(canvas, nextPattern?.slice(0, rowCountBelow) ?? [], ROW_COUNT);
       this.fadeMutedChannels(canvas, mutedChannels);
       this.fadeShadowRows(canvas, width);
-      if (selection) this.drawSelection(canvas, selection);
+      if (selection)
+        canvas.drawRect(getRangeBounds(this.metrics, selection), this.paints.selection);
     });
   }
 
@@ -77,6 +77,15 @@ export class GridPainter {
       }
       canvas.restore();
       this.fadeShadowRows(canvas, this.metrics.gutterWidth);
+    });
+  }
+
+  createHandlesPicture({ selection }: GridScene): SkPicture {
+    const handles = selection ? getSelectionHandles(this.metrics, selection) : [];
+    return createPicture((canvas) => {
+      for (const { center } of handles) {
+        canvas.drawCircle(center.x, center.y, HANDLE_RADIUS, this.paints.handle);
+      }
     });
   }
 
@@ -119,12 +128,5 @@ export class GridPainter {
       };
       canvas.drawRect(column, this.paints.fade);
     });
-  }
-
-  private drawSelection(canvas: SkCanvas, selection: CellRange): void {
-    canvas.drawRect(getRangeBounds(this.metrics, selection), this.paints.selection);
-    for (const { center } of getSelectionHandles(this.metrics, selection)) {
-      canvas.drawCircle(center.x, center.y, HANDLE_RADIUS, this.paints.handle);
-    }
   }
 }

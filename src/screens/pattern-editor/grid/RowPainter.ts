@@ -31,6 +31,8 @@ export class RowPainter {
   private readonly baseline: number;
   private readonly paintByColorName: Partial<Record<ColorName, SkPaint>> = {};
   private readonly pictureByRow = new WeakMap<Row, SkPicture>();
+  /** Shared by the rows, since each new recorder counts as 1 MB for the garbage collector. */
+  private readonly recorder = Skia.PictureRecorder();
 
   constructor(
     private readonly metrics: GridMetrics,
@@ -46,10 +48,10 @@ export class RowPainter {
     let picture = this.pictureByRow.get(row);
     if (!picture) {
       const { channelWidth, rowHeight } = this.metrics;
-      picture = createPicture(
-        (canvas) => row.forEach((cell, index) => this.drawCell(canvas, cell, index * channelWidth)),
-        { width: row.length * channelWidth, height: rowHeight },
-      );
+      const bounds = { x: 0, y: 0, width: row.length * channelWidth, height: rowHeight };
+      const canvas = this.recorder.beginRecording(bounds);
+      row.forEach((cell, index) => this.drawCell(canvas, cell, index * channelWidth));
+      picture = this.recorder.finishRecordingAsPicture();
       this.pictureByRow.set(row, picture);
     }
     return picture;

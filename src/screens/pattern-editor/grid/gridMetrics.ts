@@ -16,7 +16,7 @@ const GUTTER_LENGTH = 4.2;
 const MIN_FONT_SIZE = 11.5;
 const MAX_FONT_SIZE = 16;
 const MIN_ROW_HEIGHT = 23;
-const HEADER_HEIGHT = 46;
+export const HEADER_HEIGHT = 46;
 
 /** The part of the grid that lies above the cursor row. */
 const CURSOR_ROW_FRACTION = 0.42;

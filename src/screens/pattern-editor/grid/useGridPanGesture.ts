@@ -1,17 +1,26 @@
 import { useMemo } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
-import { cancelAnimation, Easing, useSharedValue, withTiming } from 'react-native-reanimated';
+import {
+  cancelAnimation,
+  Easing,
+  ReduceMotion,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { clampNumber } from '../../../core/common/numbers';
 import { ANIMATION_DURATION_MS } from '../../../theme/tokens';
-import { convertToPatternPoint, type GridMetrics } from './gridMetrics';
+import { convertToPatternPoint, type GridMetrics, HEADER_HEIGHT } from './gridMetrics';
 import { findHandleAt } from './selectionHandles';
 import type { GridScroll } from './useGridScroll';
 import type { GridTouchActions } from './useGridTouchActions';
 import { useSharedEditorValue } from './useSharedEditorValue';
 
 export const TOUCH_SLOP = 8;
+
+/** Excludes the channel headers, since on Android gestures pass through transparent buttons. */
+export const BODY_HIT_SLOP = { top: -HEADER_HEIGHT };
 
 /** A fling travels as far as its release velocity would carry it in this time. */
 const MOMENTUM_SECONDS = 0.2;
@@ -37,7 +46,12 @@ export function useGridPanGesture(
       'worklet';
       const rowCount = (velocity * MOMENTUM_SECONDS) / metrics.rowHeight;
       const duration = Math.abs(rowCount) > 1 ? MOMENTUM_DURATION_MS : ANIMATION_DURATION_MS;
-      const config = { duration, easing: Easing.out(Easing.cubic) };
+      // The cursor follows the animation's frames, which reduced motion would skip.
+      const config = {
+        duration,
+        easing: Easing.out(Easing.cubic),
+        reduceMotion: ReduceMotion.Never,
+      };
       scrollRow.set(
         withTiming(Math.round(scrollRow.get() - rowCount), config, (isFinished) => {
           if (isFinished) isScrolling.set(false);
@@ -58,6 +72,7 @@ export function useGridPanGesture(
 
     return Gesture.Pan()
       .withTestId('pattern-pan')
+      .hitSlop(BODY_HIT_SLOP)
       .minDistance(TOUCH_SLOP)
       .maxPointers(1)
       .onBegin(({ x, y }) => {

@@ -10,7 +10,7 @@ import type { GridMetrics } from './gridMetrics';
 import { GridPainter } from './GridPainter';
 import { getGridScene, type GridScene } from './gridScene';
 
-export type GridPictures = { cells: SharedValue<SkPicture>; gutter: SharedValue<SkPicture> };
+type GridPictures = Record<'cells' | 'gutter' | 'handles', SharedValue<SkPicture>>;
 
 /** Returns an initially empty picture that can be replaced without a React render. */
 export function useSharedPicture(): SharedValue<SkPicture> {
@@ -24,6 +24,7 @@ export function useGridPictures(metrics: GridMetrics): GridPictures {
   const typeface = useTypeface(FONT_FILES.JetBrainsMono_500Medium);
   const cells = useSharedPicture();
   const gutter = useSharedPicture();
+  const handles = useSharedPicture();
 
   useEffect(() => {
     if (!typeface) return;
@@ -32,10 +33,12 @@ export function useGridPictures(metrics: GridMetrics): GridPictures {
 
     function paintScene(): void {
       const scene = getGridScene(stores);
-      if (shallow(scene, paintedScene)) return;
+      // Playback reacts to a new module before the editor has fitted `patternIndex` to it.
+      if (!scene.pattern || shallow(scene, paintedScene)) return;
       paintedScene = scene;
       cells.set(painter.createCellsPicture(scene));
       gutter.set(painter.createGutterPicture(scene));
+      handles.set(painter.createHandlesPicture(scene));
     }
 
     paintScene();
@@ -44,7 +47,7 @@ export function useGridPictures(metrics: GridMetrics): GridPictures {
       store.subscribe(paintScene),
     );
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
-  }, [stores, metrics, palette, typeface, cells, gutter]);
+  }, [stores, metrics, palette, typeface, cells, gutter, handles]);
 
-  return { cells, gutter };
+  return { cells, gutter, handles };
 }

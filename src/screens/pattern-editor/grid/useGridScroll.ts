@@ -39,15 +39,23 @@ export function useGridScroll(
     isApplyingScroll.current = false;
   });
 
+  // A `moveCursorToRow` call that was already queued can follow the edit that ended the scroll.
+  const finishScrolling = useStableCallback(() => {
+    onScrollingChange(false);
+    if (!isScrolling.get()) scrollRow.set(editor.getState().cursor.rowIndex);
+  });
+
   useAnimatedReaction(
     () => (isScrolling.get() ? wrapNumber(Math.round(scrollRow.get()), ROW_COUNT) : null),
     (rowIndex, previousRowIndex) => {
       if (rowIndex === previousRowIndex) return;
-      if (rowIndex === null || previousRowIndex === null)
-        scheduleOnRN(onScrollingChange, rowIndex !== null);
-      if (rowIndex !== null) scheduleOnRN(moveCursorToRow, rowIndex);
+      if (previousRowIndex === null) scheduleOnRN(onScrollingChange, true);
+      if (rowIndex === null) scheduleOnRN(finishScrolling);
+      else scheduleOnRN(moveCursorToRow, rowIndex);
     },
   );
+
+  useEffect(() => () => onScrollingChange(false), [onScrollingChange]);
 
   useEffect(() => {
     scrollX.set(getScrollXShowing(metrics, editor.getState().cursor.channelIndex, 0));

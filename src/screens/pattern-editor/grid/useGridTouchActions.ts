@@ -61,7 +61,6 @@ function createTouchActions(
   function startSelectionDrag(point: Point, handle?: SelectionHandle): void {
     endSelectionDrag();
     system.triggerHaptic();
-    if (stores.playback.getState().status === 'playing') getEditor().setFollowing(false);
     const touchedCell = findField(point);
     drag = {
       anchor: handle?.anchor ?? touchedCell,
