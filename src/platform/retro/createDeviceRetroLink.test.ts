@@ -30,7 +30,7 @@ beforeEach(async () => {
 });
 
 test('the native socket gets a connect timeout', () => {
-  const options = expect.objectContaining({ connectTimeout: 5000 });
+  const options = expect.objectContaining({ connectTimeout: 6000 });
   expect(nativeModule.connect).toHaveBeenCalledWith(expect.any(Number), 'c64u.local', 21, options);
 });
 

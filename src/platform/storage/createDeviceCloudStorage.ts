@@ -14,6 +14,10 @@ export function createDeviceCloudStorage(): CloudStorage {
       convertErrors('cloud-refused', name, () => documentAccessModule.createFile(uri, name)),
     writeFile: (uri, name, bytes) =>
       convertErrors('cloud-refused', name, () => documentAccessModule.writeFile(uri, name, bytes)),
+    renameFile: (uri, name, newName) =>
+      convertErrors('cloud-refused', name, () =>
+        documentAccessModule.renameFile(uri, name, newName),
+      ),
     deleteFile: (uri, name) =>
       convertErrors('cloud-refused', name, () => documentAccessModule.deleteFile(uri, name)),
   };
