@@ -11,7 +11,7 @@ export const FAKE_CLOUD_DIRECTORY: CloudDirectory = { uri: 'cloud/Modules', name
 
 type BackingStorage = Pick<
   FileStorage,
-  'listFiles' | 'hasFile' | 'readBytes' | 'writeFile' | 'deleteFile'
+  'listFiles' | 'hasFile' | 'readBytes' | 'writeFile' | 'moveFile' | 'deleteFile'
 >;
 
 /** A document provider that fails on demand. A directory URI is a path in `backingStorage`. */
@@ -48,9 +48,7 @@ export class FakeCloudStorage implements CloudStorage {
   }
 
   async createFile(directoryUri: string, fileName: string): Promise<string> {
-    if (await this.backingStorage.hasFile(`${directoryUri}/${fileName}`)) {
-      throw new StorageError('cloud-refused', `fileName ${fileName} exists`);
-    }
+    await this.assertMissing(`${directoryUri}/${fileName}`);
     await this.writeFile(directoryUri, fileName, new Uint8Array(0));
     return fileName;
   }
@@ -60,9 +58,23 @@ export class FakeCloudStorage implements CloudStorage {
     await this.backingStorage.writeFile(`${directoryUri}/${fileName}`, bytes);
   }
 
+  async renameFile(directoryUri: string, fileName: string, newFileName: string): Promise<string> {
+    const newPath = `${directoryUri}/${newFileName}`;
+    this.assertWritable(fileName);
+    await this.assertMissing(newPath);
+    await this.backingStorage.moveFile(`${directoryUri}/${fileName}`, newPath);
+    return newFileName;
+  }
+
   async deleteFile(directoryUri: string, fileName: string): Promise<void> {
     this.assertWritable(fileName);
     await this.backingStorage.deleteFile(`${directoryUri}/${fileName}`);
+  }
+
+  private async assertMissing(path: string): Promise<void> {
+    if (await this.backingStorage.hasFile(path)) {
+      throw new StorageError('cloud-refused', `path ${path} exists`);
+    }
   }
 
   private assertWritable(fileName: string): void {

@@ -12,6 +12,7 @@ const DISK_STORAGE = {
   hasFile: async (filePath) => fs.existsSync(filePath),
   readBytes: async (filePath) => new Uint8Array(fs.readFileSync(filePath)),
   writeFile: async (filePath, bytes) => fs.writeFileSync(filePath, bytes),
+  moveFile: async (sourcePath, targetPath) => fs.renameSync(sourcePath, targetPath),
   deleteFile: async (filePath) => fs.rmSync(filePath, { force: true }),
 };
 

@@ -68,6 +68,23 @@ test('a scheduled save does not bring a deleted module back', async () => {
   expect((await startLibrary(app.services)).getNames()).toEqual(['Other']);
 });
 
+describe('without room for a backup', () => {
+  beforeEach(async () => {
+    await app.saveRevision(2);
+    jest.advanceTimersByTime(5 * 60_000);
+    jest.spyOn(app.repository.backups, 'addBackup').mockRejectedValue(new Error('disk is full'));
+    await app.saveRevision(3);
+  });
+
+  test('the edit is saved', async () => {
+    expect([getSaveStatus(), await readSavedRevision()]).toEqual(['saved', 3]);
+  });
+
+  test('a warning reports the missing backup', () => {
+    expect(app.getToast()).toMatchObject({ kind: 'warning', message: 'Saved without a backup' });
+  });
+});
+
 describe('on a full disk', () => {
   beforeEach(async () => {
     app.services.fileStorage.isDiskFull = true;

@@ -67,6 +67,72 @@ describe('moving to the cloud', () => {
     await app.actions.moveToCloud(await app.importRevision(1));
     expect(await app.actions.listBackups(app.getEntries()[0].id)).toHaveLength(1);
   });
+
+  test('the module stays listed when the connection drops before the next listing', async () => {
+    const { id } = await app.importRevision(1);
+    await app.repository.cloudSync.moveToCloud(id, cloud.directory, 'Song');
+    cloud.isOffline = true;
+    await app.actions.refreshLibrary();
+    expect(getStatuses()).toEqual(['unavailable']);
+  });
+});
+
+describe('renaming a cloud module', () => {
+  beforeEach(async () => app.actions.moveToCloud(await app.importRevision(1)));
+
+  async function renameModule(oldName, newName) {
+    await app.actions.refreshLibrary();
+    const { id } = app.getEntries().find((entry) => entry.displayName === oldName);
+    await app.actions.renameModule(id, newName);
+    await flushTasks();
+  }
+
+  test('renames a file that is named after it', async () => {
+    await renameModule('Song', 'AC/DC');
+    expect(cloud.listFileNames()).toEqual(['AC DC.mod']);
+  });
+
+  test('keeps a file name that the user chose', async () => {
+    cloud.writeFromOtherDevice('mod.intro', buildRevisionBytes(2, 'Other'));
+    await renameModule('Other', 'Anthem');
+    expect(cloud.listFileNames()).toEqual(['Song.mod', 'mod.intro']);
+  });
+
+  test('does not overwrite a file with the new name', async () => {
+    cloud.writeFromOtherDevice('ANTHEM.MOD', buildRevisionBytes(2, 'Other'));
+    await renameModule('Song', 'Anthem');
+    expect(cloud.listFileNames()).toEqual(['ANTHEM.MOD', 'Anthem 2.mod']);
+  });
+
+  test('keeps its earlier versions', async () => {
+    await renameModule('Song', 'Anthem');
+    expect(await app.actions.listBackups(app.getEntries()[0].id)).toHaveLength(1);
+  });
+
+  test('offline renames the file once the connection returns', async () => {
+    await app.actions.openModule(app.getEntries()[0].id);
+    cloud.isOffline = true;
+    await renameModule('Song', 'Anthem');
+    cloud.isOffline = false;
+    await app.actions.refreshLibrary();
+    expect(cloud.listFileNames()).toEqual(['Anthem.mod']);
+  });
+
+  test('succeeds with a provider that cannot rename files', async () => {
+    cloud.renameFile = () => Promise.reject(new Error('renaming is not supported'));
+    await renameModule('Song', 'Anthem');
+    expect([app.getNames(), getStatuses()]).toEqual([['Anthem'], ['synced']]);
+  });
+});
+
+test('a provider that does not respond does not delay deleting a device module', async () => {
+  const entry = await app.importRevision(1);
+  cloud.listFiles = () => new Promise(() => {});
+  void app.actions.refreshLibrary();
+  await flushTasks();
+  void app.actions.deleteModule(entry);
+  await flushTasks();
+  expect(app.getNames()).toEqual([]);
 });
 
 describe('a module in the cloud', () => {
@@ -80,6 +146,7 @@ describe('a module in the cloud', () => {
 
   test('other files in the directory are not listed', async () => {
     cloud.writeFromOtherDevice('notes.txt', new Uint8Array(2000));
+    cloud.writeFromOtherDevice('._song.mod', new Uint8Array(4096));
     await app.actions.refreshLibrary();
     expect(app.getNames()).toEqual(['Song']);
   });
@@ -88,6 +155,19 @@ describe('a module in the cloud', () => {
     cloud.isOffline = true;
     await restartApp();
     expect([app.getNames(), getStatuses()]).toEqual([['Song'], ['unavailable']]);
+  });
+
+  test('once deleted elsewhere, it does not return after an offline restart', async () => {
+    cloud.deleteFromOtherDevice('mod.song');
+    await app.actions.refreshLibrary();
+    cloud.isOffline = true;
+    await restartApp();
+    expect(app.getNames()).toEqual([]);
+  });
+
+  test('its file, sent by a file manager, is not copied to the device', async () => {
+    const file = app.services.fileExchange.createExternalFile('mod.song', buildRevisionBytes(1));
+    expect(await app.actions.importIncomingFiles([file])).toBe(entry.id);
   });
 
   test('it is unavailable while it is not downloaded', async () => {

@@ -38,6 +38,10 @@ describe('import', () => {
   test.each([
     ['mod.title', 'title'],
     ['TITLE.MOD', 'TITLE'],
+    ['no extension', 'no extension'],
+    ['Cafe\u0301.mod', 'Café'],
+    ['..', 'Untitled'],
+    [`${'x'.repeat(251)}.mod`, 'x'.repeat(64)],
     ['../../100% café=🎵.mod', '100% café=🎵'],
   ])('a nameless module in %s is listed as %s', async (fileName, expectedName) => {
     await importFiles(createFile(fileName, buildRevisionBytes(1, '')));
@@ -45,7 +49,7 @@ describe('import', () => {
   });
 
   test('a search finds the module by its file name', async () => {
-    await importFiles(createFile('Fête.mod'), createFile('other.mod'));
+    await importFiles(createFile('Fête.mod'), createFile('other.mod', buildRevisionBytes(2)));
     expect(filterEntries(app.getEntries(), 'fete')).toMatchObject([{ fileName: 'Fête.mod' }]);
   });
 
@@ -61,18 +65,52 @@ describe('import', () => {
     expect(app.services.fileStorage.files.size).toBe(0);
   });
 
-  test('cancelling stops after the current file', async () => {
+  test.each([
+    ['empty.mod', [], /too short/],
+    ['song.mod.zip', [0x50, 0x4b, 3, 4], /Unpack it/],
+    ['._song.mod', [0, 5, 0x16, 7], /macOS/],
+  ])('%s is refused with its cause', async (fileName, bytes, expectedCause) => {
+    const [{ error }] = await importFiles(createFile(fileName, Uint8Array.from(bytes)));
+    expect(error.detail).toMatch(expectedCause);
+  });
+
+  test('cancelling keeps only the files that were already imported', async () => {
     async function readBytes() {
       app.actions.cancelImport();
-      return buildRevisionBytes(1);
+      return buildRevisionBytes(2);
     }
-    await importFiles({ ...createFile('a.mod'), readBytes }, createFile('b.mod'));
+    await importFiles(
+      createFile('a.mod'),
+      { ...createFile('b.mod'), readBytes },
+      createFile('c.mod', buildRevisionBytes(3)),
+    );
     expect(app.getEntries()).toHaveLength(1);
   });
 
+  test('a file that is already in the Library is reported instead of added', async () => {
+    await importFiles(createFile('a.mod'));
+    await importFiles(createFile('a.mod'));
+    expect([app.getNames(), app.getToast().message]).toEqual([
+      ['Song'],
+      '“Song” is already in the Library',
+    ]);
+  });
+
+  test('equal files in one import give one module', async () => {
+    await importFiles(createFile('a.mod'), createFile('a (1).mod'));
+    expect(app.getEntries()).toHaveLength(1);
+  });
+
+  test('an unreadable module of the same size does not prevent an import', async () => {
+    await app.importRevision(2);
+    jest.spyOn(app.services.fileStorage, 'readBytes').mockRejectedValueOnce(new Error('I/O error'));
+    await importFiles(createFile('a.mod'));
+    expect(app.getEntries()).toHaveLength(2);
+  });
+
   test('opening one attachment twice gives one module', async () => {
-    await app.actions.openIncomingFiles([createFile('a.mod')]);
-    await app.actions.openIncomingFiles([createFile('a.mod')]);
+    await app.actions.importIncomingFiles([createFile('a.mod')]);
+    await app.actions.importIncomingFiles([createFile('a.mod')]);
     expect(app.getEntries()).toHaveLength(1);
   });
 });

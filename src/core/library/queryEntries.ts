@@ -39,10 +39,11 @@ export function filterEntries(
   entries: readonly LibraryEntry[],
   query: string,
   location: LocationFilter = 'all',
-): LibraryEntry[] {
-  let matches = entries.filter(
-    (entry) => location === 'all' || location === (entry.cloudStatus ? 'cloud' : 'device'),
-  );
+): readonly LibraryEntry[] {
+  let matches = entries;
+  if (location !== 'all') {
+    matches = matches.filter((entry) => location === (entry.cloudStatus ? 'cloud' : 'device'));
+  }
   for (const word of foldText(query).match(/\S+/g) ?? []) {
     matches = matches.filter((entry) => entry.searchText.includes(word));
   }

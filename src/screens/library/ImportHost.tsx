@@ -1,25 +1,18 @@
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 
 import { AppText } from '../../components/AppText';
 import { Dialog } from '../../components/overlays/Dialog';
 import { ProgressDialog } from '../../components/overlays/ProgressDialog';
-import { useActions, useAppStore, useServices } from '../../hooks/useAppStore';
+import { useActions, useAppStore } from '../../hooks/useAppStore';
 import { ImportResultsSheet } from './ImportResultsSheet';
-import { useEditorNavigation } from './useEditorNavigation';
+import { useIncomingFiles } from './useIncomingFiles';
 
 /** Opens the modules that other apps send, and shows every import above the current screen. */
 export function ImportHost(): ReactNode {
-  const { fileExchange } = useServices();
   const progress = useAppStore('library', (library) => library.importProgress);
   const results = useAppStore('library', (library) => library.importResults);
-  const { openIncomingFiles, cancelImport, dismissImportResults } = useActions('library');
-  const showEditorWhen = useEditorNavigation();
-
-  useEffect(
-    () =>
-      fileExchange.addIncomingFilesListener((files) => showEditorWhen(openIncomingFiles(files))),
-    [fileExchange, openIncomingFiles, showEditorWhen],
-  );
+  const { cancelImport, dismissImportResults } = useActions('library');
+  useIncomingFiles();
 
   if (progress) {
     const { fileName, fileIndex, fileCount } = progress;
@@ -48,7 +41,7 @@ export function ImportHost(): ReactNode {
       buttons={[{ label: 'OK', variant: 'primary', onPress: dismissImportResults }]}
       onClose={dismissImportResults}
     >
-      <AppText variant="monoCaption" color="textMuted" isCentered>
+      <AppText variant="monoCaption" color="textMuted" isCentered numberOfLines={3}>
         {fileName}
       </AppText>
     </Dialog>

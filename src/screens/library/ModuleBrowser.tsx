@@ -1,5 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { type ReactNode, useCallback, useMemo, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useMemo, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card';
@@ -25,12 +25,10 @@ export function ModuleBrowser(): ReactNode {
   const { isNarrow, isShort } = useLayout();
   const entries = useAppStore('library', (library) => library.entries);
   const { openModule } = useActions('library');
+  const navigation = useNavigation();
   const showEditorWhen = useEditorNavigation();
   const [options, setOptions] = useState<ListOptions>({ ...UNFILTERED, sortOrder: 'modified' });
   const [overlay, setOverlay] = useState<ModuleOverlay | null>(null);
-
-  // A module from another app can open the editor while a menu is showing.
-  useFocusEffect(useCallback(() => () => setOverlay(null), []));
 
   const { query, location, sortOrder } = options;
   const sortedEntries = useMemo(() => sortEntries(entries, sortOrder), [entries, sortOrder]);
@@ -44,6 +42,11 @@ export function ModuleBrowser(): ReactNode {
     Keyboard.dismiss();
     void showEditorWhen(openModule(entry.id));
   });
+
+  /** After a slow download, the user may be on another screen or in another overlay. */
+  function showNextOverlay(nextOverlay: ModuleOverlay): void {
+    if (navigation.isFocused()) setOverlay((current) => current ?? nextOverlay);
+  }
 
   return (
     <>
@@ -72,7 +75,7 @@ export function ModuleBrowser(): ReactNode {
       {overlay && (
         <ModuleOverlayHost
           overlay={overlay}
-          onShowOverlay={setOverlay}
+          onShowOverlay={showNextOverlay}
           // A sheet can report its closing late, after the next overlay has opened.
           onClose={() => setOverlay((current) => (current === overlay ? null : current))}
         />

@@ -10,6 +10,7 @@ type Props = { options: ListOptions; onShowAll: () => void };
 /** Explains why a search or filter leaves the list empty. */
 export function NoMatchesMessage({ options, onShowAll }: Props): ReactNode {
   const cloudSync = useAppStore('settings', (settings) => settings.cloudSync);
+  const hasDirectory = useAppStore('library', (library) => library.cloudDirectory !== null);
   const isCloudReachable = useAppStore('library', (library) => library.isCloudReachable);
   const { enableCloudSync, refreshLibrary } = useActions('library');
   const showAllButton = <Button label="Show all modules" onPress={onShowAll} />;
@@ -30,7 +31,7 @@ export function NoMatchesMessage({ options, onShowAll }: Props): ReactNode {
       </StateMessage>
     );
   }
-  if (!cloudSync) {
+  if (!cloudSync || !hasDirectory) {
     const message = 'Keep modules in a cloud folder to work on them on all your devices.';
     return (
       <StateMessage icon="cloud-outline" title="Cloud sync is off" message={message}>

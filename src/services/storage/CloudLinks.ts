@@ -62,16 +62,16 @@ export class CloudLinks {
     return this.updateRecord(() => ({ directory }));
   }
 
-  /** Replaces any earlier link of the same module or to the same file. */
-  setLinks(newLinks: readonly CloudLink[]): Promise<void> {
-    const getFileKey = (link: CloudLink): string => `${link.directoryUri}/${link.fileName}`;
-    const moduleIds = new Set(newLinks.map((link) => link.moduleId));
-    const fileKeys = new Set(newLinks.map(getFileKey));
-    return this.updateRecord(({ links }) => ({
-      links: links
-        .filter((link) => !moduleIds.has(link.moduleId) && !fileKeys.has(getFileKey(link)))
-        .concat(newLinks),
-    }));
+  addLinks(newLinks: readonly CloudLink[]): Promise<void> {
+    return this.updateRecord(({ links }) => ({ links: mergeLinks(links, newLinks) }));
+  }
+
+  /** Does nothing when the module has no link. */
+  updateLink(moduleId: string, changes: Partial<CloudLink>): Promise<void> {
+    return this.updateRecord(({ links }) => {
+      const link = links.find((candidate) => candidate.moduleId === moduleId);
+      return link ? { links: mergeLinks(links, [{ ...link, ...changes }]) } : null;
+    });
   }
 
   removeLink(moduleId: string): Promise<void> {
@@ -99,4 +99,14 @@ export class CloudLinks {
       this.record = updatedRecord;
     });
   }
+}
+
+/** Each of `newLinks` replaces any link of the same module or to the same file. */
+function mergeLinks(links: readonly CloudLink[], newLinks: readonly CloudLink[]): CloudLink[] {
+  const getFileKey = (link: CloudLink): string => `${link.directoryUri}/${link.fileName}`;
+  const moduleIds = new Set(newLinks.map((link) => link.moduleId));
+  const fileKeys = new Set(newLinks.map(getFileKey));
+  return links
+    .filter((link) => !moduleIds.has(link.moduleId) && !fileKeys.has(getFileKey(link)))
+    .concat(newLinks);
 }

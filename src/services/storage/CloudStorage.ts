@@ -21,6 +21,8 @@ export interface CloudStorage {
   createFile(directoryUri: string, fileName: string): Promise<string>;
   /** Replaces the content of an existing file. An interruption can leave a prefix of `bytes`. */
   writeFile(directoryUri: string, fileName: string, bytes: Uint8Array): Promise<void>;
+  /** Never replaces a file. Resolves to the name that the provider chose. */
+  renameFile(directoryUri: string, fileName: string, newFileName: string): Promise<string>;
   /** Does nothing when the file is missing. */
   deleteFile(directoryUri: string, fileName: string): Promise<void>;
 }

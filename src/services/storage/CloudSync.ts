@@ -1,15 +1,16 @@
-import { buf as computeChecksum } from 'crc-32';
-
 import { areBytesEqual } from '../../core/library/areBytesEqual';
-import { getFileStem } from '../../core/library/LibraryEntry';
+import { computeChecksum } from '../../core/library/computeChecksum';
+import { runSlicedJob } from '../jobs/runSlicedJob';
 import { SerialQueue } from '../jobs/SerialQueue';
 import type { AtomicFileStorage } from './AtomicFileStorage';
+import { createUniqueFileName, getChangedModuleName } from './cloudFileNames';
 import type { CloudLink, CloudLinks } from './CloudLinks';
 import type { CloudFileInfo, CloudStorage } from './CloudStorage';
-import { createSafeFileName, findUnusedName } from './fileNames';
 import { isModuleCandidate } from './moduleFileLimits';
 import { StorageError } from './StorageError';
 import { createModuleId, getModulePath, getUploadJournalPath } from './storageLayout';
+
+const EMPTY_FILE_CHECKSUM = 0;
 
 /** After `changed-elsewhere` and `deleted-elsewhere`, the edits are a module on the device. */
 export type UploadOutcome = 'synced' | 'changed-elsewhere' | 'deleted-elsewhere';
@@ -41,7 +42,7 @@ export class CloudSync {
         fileName,
         baseChecksum: null,
       }));
-      if (newLinks.length > 0) await this.links.setLinks(newLinks);
+      if (newLinks.length > 0) await this.links.addLinks(newLinks);
       return files;
     });
   }
@@ -52,27 +53,30 @@ export class CloudSync {
 
   /** Records `bytes` as the cloud content that the next upload is allowed to replace. */
   async setBaseContent(link: CloudLink, bytes: Uint8Array): Promise<void> {
-    await this.links.setLinks([{ ...link, baseChecksum: computeChecksum(bytes) }]);
+    const baseChecksum = await runSlicedJob(computeChecksum(bytes));
+    await this.links.updateLink(link.moduleId, { baseChecksum });
+  }
+
+  async isBaseContent(link: CloudLink, bytes: Uint8Array): Promise<boolean> {
+    return (await runSlicedJob(computeChecksum(bytes))) === link.baseChecksum;
   }
 
   /** Does nothing for a device module, or a cloud module without edits on the device. */
   uploadEdits(moduleId: string): Promise<UploadOutcome> {
-    return this.queue.runTask(async () => {
-      const link = await this.links.findActiveLink(moduleId);
-      return link ? this.uploadDeviceCopy(link) : 'synced';
-    });
+    return this.queue.runTask(() => this.uploadDeviceCopy(moduleId));
   }
 
   moveToCloud(moduleId: string, directoryUri: string, displayName: string): Promise<void> {
     return this.queue.runTask(async () => {
       if (await this.links.findActiveLink(moduleId)) return;
-      const fileName = await this.createUniqueFile(directoryUri, displayName);
-      const link = { moduleId, directoryUri, fileName, baseChecksum: computeChecksum([]) };
+      const uniqueName = createUniqueFileName(displayName, await this.listFileNames(directoryUri));
+      const fileName = await this.cloudStorage.createFile(directoryUri, uniqueName);
+      const link = { moduleId, directoryUri, fileName, baseChecksum: EMPTY_FILE_CHECKSUM };
       let bytes: Uint8Array | null;
       try {
         bytes = await this.files.readBytes(getModulePath(moduleId));
         if (!bytes) throw new StorageError('read-failed', `moduleId ${moduleId} has no file`);
-        await this.links.setLinks([link]);
+        await this.links.addLinks([link]);
         await this.writeVerifiedFile(link, bytes);
       } catch (error) {
         // If this deletion fails too, the link stays and a later upload completes the file.
@@ -86,14 +90,13 @@ export class CloudSync {
   /** Moves only the base content: on the device, the next save would replace a newer one. */
   moveToDevice(moduleId: string): Promise<UploadOutcome> {
     return this.queue.runTask(async () => {
+      const outcome = await this.uploadDeviceCopy(moduleId);
       const link = await this.links.findActiveLink(moduleId);
-      if (!link) return 'synced';
-      const outcome = await this.uploadDeviceCopy(link);
-      if (outcome !== 'synced') return outcome;
+      if (!link) return outcome;
 
       const path = getModulePath(moduleId);
       const bytes = await this.downloadFile(link);
-      if (computeChecksum(bytes) !== (await this.links.findActiveLink(moduleId))?.baseChecksum) {
+      if (!(await this.isBaseContent(link, bytes))) {
         throw new StorageError('cloud-changed', `${link.fileName} differs from its base content`);
       }
       await this.files.writeFileIfMissing(path, bytes);
@@ -105,36 +108,42 @@ export class CloudSync {
   }
 
   /** Deletes the cloud file of an active link. An inactive link is removed without its file. */
-  deleteCloudFile(moduleId: string): Promise<void> {
+  async deleteCloudFile(moduleId: string): Promise<void> {
+    // A device module must not wait in the queue for a provider that does not respond.
+    if (!(await this.links.findActiveLink(moduleId))) return this.unlinkModule(moduleId);
     return this.queue.runTask(async () => {
       const link = await this.links.findActiveLink(moduleId);
-      await (link ? this.deleteLinkedFile(link) : this.unlinkModule(moduleId));
+      if (link) await this.deleteLinkedFile(link);
     });
   }
 
-  private async uploadDeviceCopy(link: CloudLink): Promise<UploadOutcome> {
-    const bytes = await this.files.readBytes(getModulePath(link.moduleId));
+  private async uploadDeviceCopy(moduleId: string): Promise<UploadOutcome> {
+    const link = await this.links.findActiveLink(moduleId);
+    if (!link) return 'synced';
+    const bytes = await this.files.readBytes(getModulePath(moduleId));
     if (!bytes) return 'synced';
 
     if (!(await this.listFileNames(link.directoryUri)).includes(link.fileName)) {
-      await this.unlinkModule(link.moduleId);
+      await this.unlinkModule(moduleId);
       return 'deleted-elsewhere';
     }
     const cloudBytes = await this.downloadFile(link);
     if (!areBytesEqual(cloudBytes, bytes)) {
       if (!(await this.claimCloudContent(link, cloudBytes))) {
-        await this.unlinkModule(link.moduleId);
+        await this.unlinkModule(moduleId);
         return 'changed-elsewhere';
       }
       await this.writeVerifiedFile(link, bytes);
     }
     await this.finishUpload(link, bytes);
+    const newModuleName = getChangedModuleName(link.fileName, cloudBytes, bytes);
+    if (newModuleName !== null) await this.renameFile(link, newModuleName);
     return 'synced';
   }
 
   /** Resolves to true when `cloudBytes` is the base content or left by our interrupted upload. */
   private async claimCloudContent(link: CloudLink, cloudBytes: Uint8Array): Promise<boolean> {
-    if (computeChecksum(cloudBytes) === link.baseChecksum) return true;
+    if (await this.isBaseContent(link, cloudBytes)) return true;
     const journalBytes = await this.files.readBytes(getUploadJournalPath(link.moduleId));
     if (!journalBytes) return false;
     if (!areBytesEqual(journalBytes.subarray(0, cloudBytes.length), cloudBytes)) return false;
@@ -154,12 +163,11 @@ export class CloudSync {
     await this.files.deleteFileIfEqual(getModulePath(link.moduleId), bytes);
   }
 
-  private async createUniqueFile(directoryUri: string, displayName: string): Promise<string> {
-    const safeName = createSafeFileName(getFileStem(displayName), 'mod');
-    const fileName = findUnusedName(await this.listFileNames(directoryUri), (suffix) =>
-      safeName.replace(/\.mod$/, `${suffix}.mod`),
-    );
-    return this.cloudStorage.createFile(directoryUri, fileName);
+  private async renameFile(link: CloudLink, moduleName: string): Promise<void> {
+    const { moduleId, directoryUri } = link;
+    const uniqueName = createUniqueFileName(moduleName, await this.listFileNames(directoryUri));
+    const fileName = await this.cloudStorage.renameFile(directoryUri, link.fileName, uniqueName);
+    await this.links.updateLink(moduleId, { fileName });
   }
 
   private async listFileNames(directoryUri: string): Promise<string[]> {

@@ -6,6 +6,7 @@ import type { AtomicFileStorage } from './AtomicFileStorage';
 import { parseStoredJson } from './parseStoredJson';
 import { INDEX_PATH } from './storageLayout';
 
+/** Increment it when summaries are computed differently: any other version is rebuilt. */
 const FORMAT_VERSION = 1;
 
 const SUMMARY_SCHEMA: z.ZodType<ModuleSummary> = z.object({
@@ -54,6 +55,10 @@ export class LibraryIndex {
   setRecord(record: IndexRecord): void {
     this.records.set(record.moduleId, record);
     this.hasUnwrittenChanges = true;
+  }
+
+  deleteRecord(moduleId: string): void {
+    if (this.records.delete(moduleId)) this.hasUnwrittenChanges = true;
   }
 
   /** Writes the records of `moduleIds`, if any record has changed. */

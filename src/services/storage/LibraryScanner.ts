@@ -23,8 +23,8 @@ type ListedFile = { moduleId: string; file: FileVersion; readBytes(): Promise<Ui
 export class LibraryScanner {
   private deviceFilesById = new Map<string, FileInfo>();
   private linksById = new Map<string, CloudLink>();
-  /** Null until the cloud directory has been listed; the index stands in meanwhile. */
-  private cloudFilesByName: Map<string, CloudFileInfo> | null = null;
+  /** The latest successful listing. The index describes linked files that it does not have yet. */
+  private cloudFilesByName = new Map<string, CloudFileInfo>();
   private isCloudReachable = true;
   private readonly unreadableIds = new Set<string>();
   private readonly invalidatedIds = new Set<string>();
@@ -61,13 +61,15 @@ export class LibraryScanner {
     this.isCloudReachable = !directory || files !== null;
     if (!files) return this.isCloudReachable;
 
-    const filesByName = new Map(files.map((file) => [file.name, file]));
-    this.cloudFilesByName = filesByName;
-    const listedFiles = this.getLinksWithoutEdits().flatMap((link) => {
-      const file = filesByName.get(link.fileName);
-      if (!file?.isDownloaded) return [];
-      return { moduleId: link.moduleId, file, readBytes: () => this.cloudSync.downloadFile(link) };
-    });
+    this.cloudFilesByName = new Map(files.map((file) => [file.name, file]));
+    const listedFiles: ListedFile[] = [];
+    for (const link of this.getLinksWithoutEdits()) {
+      const { moduleId, fileName } = link;
+      const file = this.cloudFilesByName.get(fileName);
+      if (!file) this.index.deleteRecord(moduleId);
+      if (!file?.isDownloaded) continue;
+      listedFiles.push({ moduleId, file, readBytes: () => this.cloudSync.downloadFile(link) });
+    }
     await this.updateSummaries(listedFiles, onProgress);
     return true;
   }
@@ -137,8 +139,8 @@ export class LibraryScanner {
   }
 
   private createCloudEntry({ moduleId, fileName }: CloudLink): LibraryEntry | undefined {
-    const listedFile = this.cloudFilesByName?.get(fileName);
-    const file = this.cloudFilesByName ? listedFile : this.index.getRecord(moduleId);
+    const listedFile = this.cloudFilesByName.get(fileName);
+    const file = listedFile ?? this.index.getRecord(moduleId);
     const isAvailable =
       this.isCloudReachable &&
       listedFile?.isDownloaded !== false &&

@@ -68,6 +68,15 @@ export class ModuleRepository {
     }
   }
 
+  /** Resolves to the cloud content if it has changed elsewhere and no edits wait on the device. */
+  async readCloudChange(moduleId: string): Promise<Uint8Array | null> {
+    if (await this.files.hasFile(getModulePath(moduleId))) return null;
+    const link = await this.cloudLinks.findActiveLink(moduleId);
+    if (!link) return null;
+    const bytes = await this.cloudSync.downloadFile(link);
+    return (await this.cloudSync.isBaseContent(link, bytes)) ? null : bytes;
+  }
+
   /**
    * Declares that later writes derive from `bytes`, a result of `readModule`. An upload treats
    * any other content in the cloud as a conflict.

@@ -1,5 +1,7 @@
 import { strToU8 } from 'fflate';
 
+import { getFileStem } from '../../core/library/LibraryEntry';
+
 /** Short enough that the percent-encoded name also fits a file system's 255 bytes. */
 const MAX_STEM_BYTE_COUNT = 64;
 const DEFAULT_STEM = 'Untitled';
@@ -18,6 +20,11 @@ export function createSafeFileName(text: string, extension: string): string {
   while (strToU8(characters.join('')).length > MAX_STEM_BYTE_COUNT) characters.pop();
   const stem = characters.join('').replace(/[. ]+$/, '') || DEFAULT_STEM;
   return `${stem.replace(RESERVED_WINDOWS_STEM, '$1_')}.${extension}`;
+}
+
+/** `Song`, `Song.MOD` and `mod.Song` all give `Song.mod`. */
+export function createModuleFileName(name: string): string {
+  return createSafeFileName(getFileStem(name), 'mod');
 }
 
 /**

@@ -1,5 +1,4 @@
-import { getFileStem } from '../../core/library/LibraryEntry';
-import { createSafeFileName } from './fileNames';
+import { createModuleFileName } from './fileNames';
 
 /** A release that changes the layout uses another directory and migrates this one. */
 const ROOT_DIRECTORY = 'library-v1';
@@ -30,7 +29,7 @@ export function getBackupDirectory(moduleId: string): string {
 export function createModuleId(fileName?: string): string {
   const prefix = Date.now().toString(36) + Math.random().toString(36).slice(2, 12);
   if (fileName === undefined) return `${prefix}-`;
-  const stem = createSafeFileName(getFileStem(fileName), 'mod').slice(0, -MODULE_SUFFIX.length);
+  const stem = createModuleFileName(fileName).slice(0, -MODULE_SUFFIX.length);
   return `${prefix}-${encodeURIComponent(stem).replace(/%/g, '=')}`;
 }
 

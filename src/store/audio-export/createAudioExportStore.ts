@@ -13,7 +13,7 @@ import { prepareSongWav, type SongWav } from '../../services/export/prepareSongW
 import { CancellationError } from '../../services/jobs/runSlicedJob';
 import type { Services } from '../../services/Services';
 import { shareBytes, type TemporaryFile } from '../../services/storage/FileExchange';
-import { createSafeFileName } from '../../services/storage/fileNames';
+import { createModuleFileName, createSafeFileName } from '../../services/storage/fileNames';
 import type { SettingsStore } from '../settings/createSettingsStore';
 import type { ToastStore } from '../toast/createToastStore';
 import { describeExportError } from './exportMessages';
@@ -87,8 +87,8 @@ export function createAudioExportStore({
       const { signal } = abortController;
       const onProgress = (exactProgress: number): void => {
         const progress = Math.floor(exactProgress * 100) / 100;
-        if (progress !== get().activeExport?.progress)
-          set({ activeExport: { fileName, progress } });
+        if (progress === get().activeExport?.progress) return;
+        set({ activeExport: { fileName, progress } });
       };
       try {
         return await writeTemporaryFile(fileExchange, fileName, content, { signal, onProgress });
@@ -130,7 +130,7 @@ export function createAudioExportStore({
     }
 
     function shareModule({ module, name }: ExportSource): Promise<void> {
-      const fileName = createSafeFileName(name, 'mod');
+      const fileName = createModuleFileName(name);
       return shareBytes(fileExchange, fileName, serializeModule(module), MODULE_MIME_TYPE);
     }
 

@@ -49,15 +49,25 @@ export function createAutosaveStore(dependencies: Dependencies): AutosaveStore {
     return session !== null && session.savedModule !== document.getState().module;
   }
 
+  /** The backup comes last, so that it never takes the disk space that the edits need. */
   async function writeEdits(editSession: EditSession): Promise<void> {
     const { moduleId, savedModule, lastBackupTimeMs } = editSession;
     const { module } = document.getState();
-    if (settings.getState().backupEnabled && Date.now() - lastBackupTimeMs >= BACKUP_INTERVAL_MS) {
-      await repository.backups.addBackup(moduleId, serializeModule(savedModule));
-      editSession.lastBackupTimeMs = Date.now();
-    }
     await repository.writeModule(moduleId, serializeModule(module));
     editSession.savedModule = module;
+    if (settings.getState().backupEnabled && Date.now() - lastBackupTimeMs >= BACKUP_INTERVAL_MS) {
+      editSession.lastBackupTimeMs = Date.now();
+      await writeBackup(moduleId, savedModule);
+    }
+  }
+
+  async function writeBackup(moduleId: string, module: Module): Promise<void> {
+    try {
+      await repository.backups.addBackup(moduleId, serializeModule(module));
+    } catch (error) {
+      const { detail } = describeLibraryError(error);
+      toast.getState().showToast({ kind: 'warning', message: 'Saved without a backup', detail });
+    }
   }
 
   function reportFailure(error: unknown): void {
@@ -83,7 +93,7 @@ export function createAutosaveStore(dependencies: Dependencies): AutosaveStore {
   }
 
   async function saveNow(): Promise<boolean> {
-    while (hasUnsavedEdits()) {
+    while (store.getState().saveStatus !== 'saved') {
       scheduleSave.cancel();
       store.setState({ saveStatus: 'saving' });
       await enqueueSave();

@@ -1,5 +1,4 @@
-import type { StoreApi } from 'zustand/vanilla';
-
+import { SerialQueue } from '../../services/jobs/SerialQueue';
 import type { Services } from '../../services/Services';
 import type { ModuleRepository } from '../../services/storage/ModuleRepository';
 import type { AutosaveStore } from '../autosave/createAutosaveStore';
@@ -9,7 +8,7 @@ import type { SettingsStore } from '../settings/createSettingsStore';
 import type { ToastStore } from '../toast/createToastStore';
 import { describeLibraryError } from './libraryMessages';
 import type { LibraryRefresher } from './LibraryRefresher';
-import type { LibraryData } from './LibraryState';
+import type { LibraryDataStore } from './LibraryState';
 
 export type LibraryDependencies = {
   services: Pick<Services, 'system' | 'fileExchange' | 'cloudStorage'>;
@@ -21,14 +20,11 @@ export type LibraryDependencies = {
   toast: ToastStore;
 };
 
-export type LibraryDataStore = Pick<StoreApi<LibraryData>, 'getState'> & {
-  setState(changes: Partial<LibraryData>): void;
-};
-
 /** What the groups of actions share. */
 export type LibraryContext = LibraryDependencies & {
   library: LibraryDataStore;
   refresher: LibraryRefresher;
+  actionQueuesByModuleId: Map<string, SerialQueue>;
 };
 
 /** `message` replaces the error's own headline. */
@@ -42,22 +38,30 @@ export async function finishScheduledSave({ autosave }: LibraryContext): Promise
   if (autosave.getState().saveStatus === 'saving') await autosave.getState().saveNow();
 }
 
-/** Marks the module as busy during `action`. A failure is reported and resolves to undefined. */
-export async function runModuleAction<Result>(
+/**
+ * Runs `action` after the module's earlier actions, and marks the module as busy meanwhile. A
+ * failure is reported and resolves to undefined.
+ */
+export function runModuleAction<Result>(
   context: LibraryContext,
   { moduleId, failureMessage }: { moduleId: string; failureMessage?: string },
   action: () => Promise<Result>,
 ): Promise<Result | undefined> {
-  const { library } = context;
-  library.setState({ busyModuleIds: [...library.getState().busyModuleIds, moduleId] });
-  try {
-    return await action();
-  } catch (error) {
-    reportError(context, error, failureMessage);
-    void context.refresher.refreshLibrary();
-    return undefined;
-  } finally {
-    const busyModuleIds = library.getState().busyModuleIds.filter((id) => id !== moduleId);
-    library.setState({ busyModuleIds });
-  }
+  const { library, refresher, actionQueuesByModuleId } = context;
+  const queue = actionQueuesByModuleId.get(moduleId) ?? new SerialQueue();
+  actionQueuesByModuleId.set(moduleId, queue);
+
+  return queue.runTask(async () => {
+    library.setState({ busyModuleIds: [...library.getState().busyModuleIds, moduleId] });
+    try {
+      return await action();
+    } catch (error) {
+      reportError(context, error, failureMessage);
+      void refresher.refreshLibrary();
+      return undefined;
+    } finally {
+      const busyModuleIds = library.getState().busyModuleIds.filter((id) => id !== moduleId);
+      library.setState({ busyModuleIds });
+    }
+  });
 }

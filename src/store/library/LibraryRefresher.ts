@@ -4,7 +4,7 @@ import { SerialQueue } from '../../services/jobs/SerialQueue';
 import type { UploadOutcome } from '../../services/storage/CloudSync';
 import type { ModuleRepository } from '../../services/storage/ModuleRepository';
 import type { ToastStore } from '../toast/createToastStore';
-import type { LibraryDataStore } from './LibraryContext';
+import type { LibraryDataStore } from './LibraryState';
 
 const UPLOAD_RETRY_DELAY_MS = 30_000;
 

@@ -5,8 +5,14 @@ import type { ExternalFile } from '../../services/storage/FileExchange';
 import type { Backup } from '../../services/storage/ModuleBackups';
 import type { ErrorDescription } from './libraryMessages';
 
+export type ImportedModule = {
+  moduleId: string;
+  /** The Library already had a module with the same bytes, so none was added. */
+  isDuplicate: boolean;
+};
+
 export type ImportResult =
-  | { fileName: string; moduleId: string; error?: undefined }
+  | ({ fileName: string; error?: undefined } & ImportedModule)
   | { fileName: string; moduleId?: undefined; error: ErrorDescription };
 
 export type LibraryData = {
@@ -23,13 +29,17 @@ export type LibraryData = {
   importResults: readonly ImportResult[];
 };
 
+export type LibraryDataStore = {
+  getState(): LibraryData;
+  setState(changes: Partial<LibraryData>): void;
+};
+
+export type NewModuleOptions = { channelCount: ChannelCount; hasPresetSamples: boolean };
+
 /** An action that resolves to a boolean gives true when the module is open for the editor. */
 export type OpenActions = {
   openModule(moduleId: string): Promise<boolean>;
-  createModule(options: {
-    channelCount: ChannelCount;
-    hasPresetSamples: boolean;
-  }): Promise<boolean>;
+  createModule(options: NewModuleOptions): Promise<boolean>;
   /** Adds the demo songs, then opens and plays the first. */
   openDemoSong(): Promise<boolean>;
 };
@@ -65,8 +75,8 @@ export type ImportActions = {
   /** Adds a module without opening it. Rejects; see `describeLibraryError`. */
   importBytes(fileName: string, bytes: Uint8Array): Promise<LibraryEntry>;
   importPickedFiles(): Promise<void>;
-  /** Imports files from another app. Resolves to true when the first module has been opened. */
-  openIncomingFiles(files: readonly ExternalFile[]): Promise<boolean>;
+  /** Imports files from another app. Resolves to the id of the first module among them. */
+  importIncomingFiles(files: readonly ExternalFile[]): Promise<string | undefined>;
   cancelImport(): void;
   dismissImportResults(): void;
 };

@@ -1,3 +1,4 @@
+import { coalesceCalls } from './coalesceCalls';
 import { type LibraryContext, reportError, runModuleAction } from './LibraryContext';
 import type { CloudActions } from './LibraryState';
 import { loadModuleForEditing } from './loadModuleForEditing';
@@ -6,7 +7,7 @@ export function createCloudActions(context: LibraryContext): CloudActions {
   const { services, repository, settings, library, refresher } = context;
   const { showToast } = context.toast.getState();
 
-  async function pickCloudDirectory(): Promise<void> {
+  const pickCloudDirectory = coalesceCalls(async () => {
     try {
       const directory = await services.cloudStorage.pickDirectory();
       if (!directory) return;
@@ -16,7 +17,7 @@ export function createCloudActions(context: LibraryContext): CloudActions {
     } catch (error) {
       reportError(context, error, 'Could not use that folder');
     }
-  }
+  });
 
   async function enableCloudSync(): Promise<void> {
     if (library.getState().cloudDirectory) settings.getState().updateSettings({ cloudSync: true });
@@ -35,7 +36,7 @@ export function createCloudActions(context: LibraryContext): CloudActions {
         if (!directory) return;
         await repository.cloudSync.moveToCloud(moduleId, directory.uri, displayName);
         showToast({ kind: 'success', message: `Moved “${displayName}” to ${directory.name}` });
-        await refresher.refreshCloud();
+        await refresher.refreshAfterWrite();
       });
     },
 

@@ -5,58 +5,60 @@ import { SerialQueue } from '../../services/jobs/SerialQueue';
 import type { ExternalFile } from '../../services/storage/FileExchange';
 import { assertModuleFileSize } from '../../services/storage/moduleFileLimits';
 import { StorageError } from '../../services/storage/StorageError';
-import { type LibraryContext, reportError } from './LibraryContext';
+import { coalesceCalls } from './coalesceCalls';
+import { finishScheduledSave, type LibraryContext, reportError } from './LibraryContext';
 import { describeLibraryError } from './libraryMessages';
-import type { ImportActions, ImportResult, OpenActions } from './LibraryState';
+import type { ImportActions, ImportedModule, ImportResult } from './LibraryState';
 
-/** Resolves to the id of the module that holds `bytes`. */
-type ModuleImporter = (fileName: string, bytes: Uint8Array) => Promise<string>;
+type KnownModule = Pick<LibraryEntry, 'id' | 'size'>;
 
-export function createImportActions(
-  context: LibraryContext,
-  { openModule }: OpenActions,
-): ImportActions {
-  const { services, repository, settings, autosave, toast, library, refresher } = context;
+export function createImportActions(context: LibraryContext): ImportActions {
+  const { services, repository, settings, toast, library, refresher } = context;
   const queue = new SerialQueue();
   let isCancelled = false;
 
-  async function addModule(fileName: string, bytes: Uint8Array): Promise<string> {
+  function listKnownModules(): KnownModule[] {
+    return library.getState().entries.filter((entry) => entry.cloudStatus !== 'unavailable');
+  }
+
+  /** Appends an added module to `knownModules`, since the entries are refreshed only afterwards. */
+  async function findOrAddModule(
+    fileName: string,
+    bytes: Uint8Array,
+    knownModules: KnownModule[],
+  ): Promise<ImportedModule> {
     assertModuleFileSize(bytes.length);
     parseModule(bytes);
+    for (const { id } of knownModules.filter(({ size }) => size === bytes.length)) {
+      // A module that cannot be read is no substitute for the file.
+      const knownBytes = await repository.readModule(id).catch(() => null);
+      if (knownBytes && areBytesEqual(knownBytes, bytes)) {
+        return { moduleId: id, isDuplicate: true };
+      }
+    }
     const keepsOriginal = settings.getState().backupEnabled;
-    return repository.importModule(fileName, bytes, { keepsOriginal });
+    const moduleId = await repository.importModule(fileName, bytes, { keepsOriginal });
+    knownModules.push({ id: moduleId, size: bytes.length });
+    return { moduleId, isDuplicate: false };
   }
 
-  /** Opening one attachment twice gives one module. Android also replays a launch intent. */
-  async function findOrAddModule(fileName: string, bytes: Uint8Array): Promise<string> {
-    for (const { id, size, cloudStatus } of library.getState().entries) {
-      if (size !== bytes.length || cloudStatus) continue;
-      if (areBytesEqual(await repository.readModule(id), bytes)) return id;
-    }
-    return addModule(fileName, bytes);
-  }
-
-  async function importFile(file: ExternalFile, importer: ModuleImporter): Promise<ImportResult> {
-    try {
-      assertModuleFileSize(file.size);
-      return { fileName: file.name, moduleId: await importer(file.name, await file.readBytes()) };
-    } catch (error) {
-      return { fileName: file.name, error: describeLibraryError(error) };
-    }
-  }
-
-  function importFiles(
-    files: readonly ExternalFile[],
-    importer: ModuleImporter,
-  ): Promise<ImportResult[]> {
+  function importFiles(files: readonly ExternalFile[]): Promise<ImportResult[]> {
     return queue.runTask(async () => {
       isCancelled = false;
+      const knownModules = listKnownModules();
       const results: ImportResult[] = [];
       for (const [fileIndex, file] of files.entries()) {
         if (isCancelled) break;
-        const importProgress = { fileName: file.name, fileIndex, fileCount: files.length };
-        library.setState({ importProgress });
-        results.push(await importFile(file, importer));
+        const fileName = file.name;
+        library.setState({ importProgress: { fileName, fileIndex, fileCount: files.length } });
+        try {
+          assertModuleFileSize(file.size);
+          const bytes = await file.readBytes();
+          if (isCancelled) break;
+          results.push({ fileName, ...(await findOrAddModule(fileName, bytes, knownModules)) });
+        } catch (error) {
+          results.push({ fileName, error: describeLibraryError(error) });
+        }
       }
       await refresher.refreshDevice();
       const needsReview = files.length > 1 || results.some((result) => result.error);
@@ -71,32 +73,36 @@ export function createImportActions(
     return entry;
   }
 
+  function reportImport({ moduleId, isDuplicate }: ImportedModule): void {
+    const { showToast } = toast.getState();
+    const name = `“${getEntry(moduleId).displayName}”`;
+    if (isDuplicate) showToast({ kind: 'info', message: `${name} is already in the Library` });
+    else showToast({ kind: 'success', message: `Imported ${name}` });
+  }
+
   return {
     async importBytes(fileName, bytes) {
-      const moduleId = await addModule(fileName, bytes);
+      const { moduleId } = await findOrAddModule(fileName, bytes, listKnownModules());
       await refresher.refreshDevice();
       return getEntry(moduleId);
     },
 
-    async importPickedFiles() {
+    importPickedFiles: coalesceCalls(async () => {
       try {
         const files = await services.fileExchange.pickFiles({ allowsMultiple: true });
         if (files.length === 0) return;
-        const [{ moduleId }] = await importFiles(files, addModule);
-        if (files.length > 1 || !moduleId) return;
-        const message = `Imported “${getEntry(moduleId).displayName}”`;
-        toast.getState().showToast({ kind: 'success', message });
+        const [result] = await importFiles(files);
+        if (files.length === 1 && result && !result.error) reportImport(result);
       } catch (error) {
         reportError(context, error);
       }
-    },
+    }),
 
-    async openIncomingFiles(files) {
-      await autosave.getState().saveNow();
+    async importIncomingFiles(files) {
+      // The search for a duplicate needs the current files and entries.
+      await finishScheduledSave(context);
       await refresher.refreshDevice();
-      const results = await importFiles(files, findOrAddModule);
-      const moduleId = results.find((result) => result.moduleId)?.moduleId;
-      return moduleId !== undefined && openModule(moduleId);
+      return (await importFiles(files)).find((result) => result.moduleId)?.moduleId;
     },
 
     cancelImport() {

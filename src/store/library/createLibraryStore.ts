@@ -29,17 +29,21 @@ export function createLibraryStore(dependencies: LibraryDependencies): LibrarySt
   return createStore<LibraryState>()((setState, getState) => {
     const library = { getState, setState };
     const refresher = new LibraryRefresher(dependencies.repository, library, dependencies.toast);
-    const context: LibraryContext = { ...dependencies, library, refresher };
-    const openActions = createOpenActions(context);
+    const context: LibraryContext = {
+      ...dependencies,
+      library,
+      refresher,
+      actionQueuesByModuleId: new Map(),
+    };
     subscribeToChanges(context);
 
     return {
       ...INITIAL_DATA,
-      ...openActions,
+      ...createOpenActions(context),
       ...createModuleActions(context),
       ...createBackupActions(context),
       ...createCloudActions(context),
-      ...createImportActions(context, openActions),
+      ...createImportActions(context),
       async refreshLibrary() {
         await finishScheduledSave(context);
         await refresher.refreshLibrary();

@@ -17,6 +17,7 @@ const FORMAT_ERROR_CAUSES: Record<ModuleFormatErrorCode, string> = {
   'truncated-patterns': 'The file ends in the middle of its patterns. Try getting a fresh copy.',
   'compressed-file':
     'This is an archive or a packed file. Unpack it, then import the module inside.',
+  'apple-double': 'macOS made this file to hold metadata. Import the one without “._” in front.',
   'other-tracker-format': 'It is in another tracker’s format, such as XM, IT, S3M or MED.',
   'unsupported-channel-count': 'Rowtone opens modules with 4, 6 or 8 channels.',
   'unsupported-variant': 'It is a variant of the .mod format that is laid out differently.',
