@@ -35,6 +35,10 @@ export class FakeRetroLink implements RetroLink {
   /** The duration of each call, and of each tenth of a transfer. */
   latencyMs = 0;
   timeoutMs = RETRO_TIMEOUT_MS;
+  /** A directory whose listing never arrives. */
+  stalledPath: string | null = null;
+  /** A directory whose listing is refused. */
+  refusedPath: string | null = null;
   isConnected = false;
   private isAddressCorrect = false;
   private password: string | null = null;
@@ -55,7 +59,8 @@ export class FakeRetroLink implements RetroLink {
   async list(path: string): Promise<RemoteFile[]> {
     assertValidPath(path);
     await this.simulateRequest();
-    if (!this.computer.isDirectory(path)) throw createFtpRefusal(550);
+    if (path === this.stalledPath) await new Promise(() => {});
+    if (path === this.refusedPath || !this.computer.isDirectory(path)) throw createFtpRefusal(550);
     return this.computer.listFiles(path);
   }
 
@@ -144,6 +149,9 @@ export class FakeRetroLink implements RetroLink {
       throw new RetroError('timeout', `no answer within ${this.timeoutMs} ms`);
     }
     if (this.latencyMs > 0) await waitForDuration(this.latencyMs);
+    if (!this.computer.hasFreeConnection) {
+      throw new RefusalError(421, 'Too many FTP connections, try again later.');
+    }
     if (this.computer.password && this.computer.password !== this.password) {
       throw new RefusalError(530, 'Not logged in.', 'wrong-password');
     }

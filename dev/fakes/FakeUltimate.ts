@@ -11,6 +11,8 @@ export class FakeUltimate {
   password = '';
   /** Never answers. */
   isOffline = false;
+  /** False when other clients use all of its FTP connections. */
+  hasFreeConnection = true;
   isRemoteControlOn = true;
   /** Refuses every change to files, and every remote control command. */
   isRefusing = false;

@@ -46,9 +46,14 @@ export const RETRO_SCENARIOS: Scenarios = {
   'c64-online': createDeviceScenario(),
   'c64-slow': createDeviceScenario((link) => (link.latencyMs = SLOW_LATENCY_MS)),
   'c64-offline': createDeviceScenario(({ computer }) => (computer.isOffline = true)),
+  'c64-busy': createDeviceScenario(({ computer }) => (computer.hasFreeConnection = false)),
   'c64-refusing': createDeviceScenario(({ computer }) => (computer.isRefusing = true)),
   'c64-password': createDeviceScenario(({ computer }) => (computer.password = FAKE_RETRO_PASSWORD)),
   'c64-remote-off': createDeviceScenario(({ computer }) => (computer.isRemoteControlOn = false)),
+  'c64-unreadable-directories': createDeviceScenario((link) => {
+    link.stalledPath = '/USB0/demos';
+    link.refusedPath = '/USB0/games';
+  }),
   'c64-large-directory': createDeviceScenario(({ computer }) => {
     for (const index of createRange(LARGE_DIRECTORY_FILE_COUNT)) {
       computer.writeFile(`/USB0/tune ${index}.sid`, new Uint8Array(1024));

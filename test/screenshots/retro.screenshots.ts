@@ -103,6 +103,20 @@ test('refusal in a large directory', async ({ page }) => {
   await captureScreen(page, 'retro-refusal');
 });
 
+test('unreadable directories', async ({ page }) => {
+  await openBrowser(page, 'c64-unreadable-directories');
+  await tapButton(page, 'demos');
+  await captureScreen(page, 'retro-directory-loading');
+  await tapButton(page, 'Go to /USB0');
+  await tapButton(page, 'games');
+  await captureScreen(page, 'retro-directory-error');
+});
+
+test('connection refused', async ({ page }) => {
+  await openBrowser(page, 'c64-busy');
+  await captureScreen(page, 'retro-connection-refused');
+});
+
 test('local network denied', async ({ page }) => {
   await openBrowser(page, 'c64-online', 'local-network-denied');
   await captureScreen(page, 'retro-access-denied');

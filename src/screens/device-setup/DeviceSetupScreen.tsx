@@ -23,6 +23,7 @@ export function DeviceSetupScreen({ navigation }: StackScreenProps<'DeviceSetup'
   const pendingName = useAppStore('retro', (state) => state.pendingModule?.name);
   const form = useDeviceForm();
   const [openDialog, setOpenDialog] = useState<'discard' | 'forget' | null>(null);
+  const [isSaving, setIsSaving] = useState(false);
   const [isFinished, setIsFinished] = useState(false);
   const hasTwoColumns = isLandscape && !isNarrow;
   const columnStyle = [styles.column, hasTwoColumns && styles.fill];
@@ -35,7 +36,11 @@ export function DeviceSetupScreen({ navigation }: StackScreenProps<'DeviceSetup'
 
   async function submitForm(): Promise<void> {
     const device = form.validateDevice();
-    if (device) setIsFinished(await saveDevice(device, form.values.password));
+    if (!device) return;
+    setIsSaving(true);
+    const isSaved = await saveDevice(device, form.values.password);
+    if (isSaved) setIsFinished(true);
+    else setIsSaving(false);
   }
 
   return (
@@ -54,6 +59,7 @@ export function DeviceSetupScreen({ navigation }: StackScreenProps<'DeviceSetup'
             <FormActions
               form={form}
               saveLabel={pendingName ? 'Save and play' : 'Save'}
+              isSaving={isSaving}
               onSave={submitForm}
             />
           </View>

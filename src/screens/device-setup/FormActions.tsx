@@ -12,11 +12,11 @@ import type { ConnectionResult } from '../../store/retro/RetroState';
 import type { DeviceFormValues } from './parseDeviceForm';
 import type { DeviceForm } from './useDeviceForm';
 
-type Props = { form: DeviceForm; saveLabel: string; onSave: () => void };
+type Props = { form: DeviceForm; saveLabel: string; isSaving: boolean; onSave: () => void };
 type CompletedTest = { values: DeviceFormValues; result: ConnectionResult };
 
 /** The Test connection and Save buttons, and the result of a test of the current values. */
-export function FormActions({ form, saveLabel, onSave }: Props): ReactNode {
+export function FormActions({ form, saveLabel, isSaving, onSave }: Props): ReactNode {
   const { system } = useServices();
   const { testConnection } = useActions('retro');
   const [isTesting, setIsTesting] = useState(false);
@@ -56,7 +56,13 @@ export function FormActions({ form, saveLabel, onSave }: Props): ReactNode {
           style={styles.button}
           onPress={runTest}
         />
-        <Button label={saveLabel} variant="primary" style={styles.button} onPress={onSave} />
+        <Button
+          label={saveLabel}
+          variant="primary"
+          isBusy={isSaving}
+          style={styles.button}
+          onPress={onSave}
+        />
       </HorizontalStack>
     </>
   );

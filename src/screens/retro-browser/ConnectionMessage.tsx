@@ -5,7 +5,7 @@ import { StateMessage } from '../../components/StateMessage';
 import { useActions, useAppStore, useServices } from '../../hooks/useAppStore';
 import { FAILURE_TITLES } from '../../store/retro/retroMessages';
 
-/** Explains why the browser shows no files, and offers the way out. */
+/** Explains why the browser shows no files, and offers the recovery action. */
 export function ConnectionMessage({ onOpenSetup }: { onOpenSetup: () => void }): ReactNode {
   const { system } = useServices();
   const { connectDevice } = useActions('retro');

@@ -30,7 +30,7 @@ type Props = { file: RemoteFile; onOpenMenu: (file: RemoteFile) => void };
 export function FileRow({ file, onOpenMenu }: Props): ReactNode {
   const palette = usePalette();
   const { openDirectory } = useActions('retro');
-  const isBusy = useAppStore('retro', (state) => state.busyPath === file.path);
+  const isBusy = useAppStore('retro', (state) => state.busyPaths.includes(file.path));
   const { mountedDrives } = useFileCommands(file);
   const { icon, color } = FILE_TYPE_STYLES[file.type];
   const name = getBaseName(file.path);

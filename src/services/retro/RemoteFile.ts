@@ -28,15 +28,3 @@ export function getFileType(path: string): RemoteFileType {
   const type = TYPE_BY_EXTENSION.get(getExtension(path));
   return type ?? (AMIGA_MODULE_NAME.test(getBaseName(path)) ? 'mod' : 'other');
 }
-
-/** Sorts directories first, then by name without case. */
-export function sortFiles(files: readonly RemoteFile[]): RemoteFile[] {
-  // Precomputed keys avoid localeCompare, which crosses into Java for each call on Android.
-  return files
-    .map((file) => ({
-      file,
-      key: (file.type === 'directory' ? '0' : '1') + file.path.toLowerCase(),
-    }))
-    .sort((first, second) => (first.key < second.key ? -1 : Number(first.key > second.key)))
-    .map(({ file }) => file);
-}

@@ -36,6 +36,20 @@ export class RefusalError extends RetroError {
   }
 }
 
+type ReplacementPaths = { path: string; backupPath: string };
+
+/** A replacement failed with `cause` and was not rolled back, so the original may be renamed. */
+export class ReplacementError extends RetroError {
+  readonly path: string;
+  readonly backupPath: string;
+
+  constructor(cause: RetroError, { path, backupPath }: ReplacementPaths) {
+    super(cause.code, `${path} may be left at ${backupPath}`, { cause });
+    this.path = path;
+    this.backupPath = backupPath;
+  }
+}
+
 export function hasErrorCode(error: unknown, ...codes: RetroErrorCode[]): boolean {
   return error instanceof RetroError && codes.includes(error.code);
 }

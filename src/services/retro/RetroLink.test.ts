@@ -6,7 +6,7 @@ import {
   FakeRetroLink,
 } from '../../../dev/fakes/FakeRetroLink';
 import { FirmwareServer } from '../../../test/support/ultimate/FirmwareServer';
-import { createLoopbackSocket, LOOPBACK_HOST } from '../../../test/support/ultimate/loopback';
+import { LOOPBACK_HOST } from '../../../test/support/ultimate/loopback';
 import { RetroError } from './RetroError';
 import { DEFAULT_FTP_PORT, RETRO_TIMEOUT_MS } from './RetroLink';
 import { MAX_DOWNLOAD_SIZE, MAX_UPLOAD_SIZE } from './retroRules';
@@ -28,8 +28,9 @@ function startFake(timeoutMs) {
   };
 }
 
-async function startFirmware(version, timeoutMs, createSocket = createLoopbackSocket) {
+async function startFirmware(version, timeoutMs, wrapSocket = (socket) => socket) {
   const server = await FirmwareServer.start(version);
+  const createSocket = (host, port) => wrapSocket(server.createSocket(host, port));
   const link = new UltimateLink({ createSocket, httpPort: server.httpPort, timeoutMs });
   return {
     link,
@@ -41,8 +42,7 @@ async function startFirmware(version, timeoutMs, createSocket = createLoopbackSo
 }
 
 /** Delivers each received byte as its own event, which splits every reply at every offset. */
-function createSplittingSocket(host, port) {
-  const socket = createLoopbackSocket(host, port);
+function splitIncomingData(socket) {
   const addListener = socket.on.bind(socket);
   socket.on = (event, listener) =>
     event === 'data'
@@ -55,7 +55,7 @@ describe.each([
   ['the fake', startFake],
   ['firmware 3.14', (timeoutMs) => startFirmware('3.14', timeoutMs)],
   ['firmware 3.15', (timeoutMs) => startFirmware('3.15', timeoutMs)],
-  ['single-byte segments', (timeoutMs) => startFirmware('3.15', timeoutMs, createSplittingSocket)],
+  ['single-byte segments', (timeoutMs) => startFirmware('3.15', timeoutMs, splitIncomingData)],
 ])('%s', (_name, startFixture) => {
   let fixture, link, computer;
 
@@ -90,6 +90,12 @@ describe.each([
 
     test('a password with a line break is not sent', () =>
       expectErrorCode(fixture.connect(`\r\nDELE ${DISK_PATH}`), 'invalid-password'));
+
+    test('a device without a free connection refuses in its own words', async () => {
+      computer.hasFreeConnection = false;
+      const replyText = 'Too many FTP connections, try again later.';
+      await expect(fixture.connect(FAKE_RETRO_PASSWORD)).rejects.toMatchObject({ replyText });
+    });
 
     test('a silent device times out', async () => {
       fixture.stop();

@@ -34,6 +34,7 @@ export interface RetroLink {
   connect(host: string, port: number, password: string | null): Promise<DeviceStatus>;
   /** Frees the device's connection. A later call opens it again. */
   disconnect(): Promise<void>;
+  /** Also restores each original that an interrupted upload left under its backup name. */
   list(path: string): Promise<RemoteFile[]>;
   /** Replaces an existing file only after the new one is stored and verified. */
   upload(path: string, bytes: Uint8Array, options?: JobOptions): Promise<void>;

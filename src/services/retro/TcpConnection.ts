@@ -44,7 +44,9 @@ export class TcpConnection {
   static async open(endpoint: Endpoint, signal?: AbortSignal): Promise<TcpConnection> {
     throwIfCancelled(signal);
     const connection = new TcpConnection(endpoint, signal);
-    await connection.waitUntil(() => connection.isConnected);
+    // On Android the first data, and the end that follows it, can precede the connect event.
+    const hasPeerFinished = (): boolean => connection.hasEnded && connection.unreadByteCount > 0;
+    await connection.waitUntil(() => connection.isConnected || hasPeerFinished());
     if (!connection.hasEnded) connection.socket.setNoDelay(true);
     return connection;
   }
@@ -122,8 +124,7 @@ export class TcpConnection {
       return this.abortWith(new RetroError('invalid-reply', message));
     }
     this.receivedChunks.push(chunk);
-    // On Android the first data can precede the connect event.
-    this.markConnected();
+    this.onStateChange?.();
   }
 
   private markConnected(): void {

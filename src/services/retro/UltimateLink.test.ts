@@ -1,9 +1,9 @@
-// Behaviour on the wire, beyond the contract in RetroLink.test.ts.
+// Protocol behavior, beyond the contract in RetroLink.test.ts.
 
 import { once } from 'node:events';
 
 import { FirmwareServer } from '../../../test/support/ultimate/FirmwareServer';
-import { createLoopbackSocket, LOOPBACK_HOST } from '../../../test/support/ultimate/loopback';
+import { LOOPBACK_HOST } from '../../../test/support/ultimate/loopback';
 import { MAX_UPLOAD_SIZE } from './retroRules';
 import { UltimateLink } from './UltimateLink';
 
@@ -14,8 +14,8 @@ const NEW_BYTES = new Uint8Array(1000).fill(7);
 let server, link;
 
 function connectLink(options = {}) {
-  const { httpPort, ftpPort } = server;
-  link = new UltimateLink({ createSocket: createLoopbackSocket, httpPort, ...options });
+  const { createSocket, httpPort, ftpPort } = server;
+  link = new UltimateLink({ createSocket, httpPort, ...options });
   return link.connect(LOOPBACK_HOST, ftpPort, null);
 }
 
@@ -75,7 +75,7 @@ test.each(['list', 'reset'])('%s reports a stopped device as unreachable', async
 
 test('calls that wait behind a timeout fail without connecting', async () => {
   server.computer.isOffline = true;
-  const createSocket = jest.fn(createLoopbackSocket);
+  const createSocket = jest.fn(server.createSocket);
   await expect(connectLink({ createSocket, timeoutMs: 20 })).rejects.toThrow('inactive');
   createSocket.mockClear();
   await Promise.allSettled([link.list('/'), link.list('/USB0'), link.reset()]);
@@ -122,6 +122,41 @@ test.each([
   interceptOnce(`RNTO ${DISK_PATH}`, handler);
   await expect(link.upload(DISK_PATH, NEW_BYTES)).rejects.toThrow();
   expect(await link.list('/USB0')).toEqual([{ path: DISK_PATH, size: 4, type: 'disk' }]);
+});
+
+describe('a device that goes offline between the two renames of a replacement', () => {
+  let uploadError;
+
+  beforeEach(async () => {
+    interceptOnce(`RNTO ${DISK_PATH}`, () => server.stop() ?? '');
+    uploadError = await link.upload(DISK_PATH, NEW_BYTES).catch((error) => error);
+  });
+
+  async function restartServer() {
+    const { computer } = server;
+    server = Object.assign(await FirmwareServer.start('3.15'), { computer });
+    await connectLink();
+  }
+
+  test('gives an error that locates the original', () => {
+    expect(server.computer.readFile(uploadError.backupPath)).toEqual(ORIGINAL_BYTES);
+  });
+
+  test('has the original back in the next listing, also for a new client', async () => {
+    await restartServer();
+    expect(await link.list('/USB0')).toEqual([{ path: DISK_PATH, size: 4, type: 'disk' }]);
+  });
+
+  test('keeps a file that has taken the name since', async () => {
+    server.computer.writeFile(DISK_PATH, NEW_BYTES);
+    await restartServer();
+    expect(await link.list('/USB0')).toHaveLength(3);
+  });
+});
+
+test("a user's file with a name like a backup is not renamed", async () => {
+  server.computer.writeFile('/Temp/old-school-demo.prg', NEW_BYTES);
+  expect(await link.list('/Temp')).toMatchObject([{ path: '/Temp/old-school-demo.prg' }]);
 });
 
 test('a download longer than its announced size is rejected', async () => {

@@ -21,6 +21,7 @@ import {
 } from './retroRules';
 import type { SocketFactory } from './TcpSocket';
 import { uploadFile } from './uploadFile';
+import { listRestoredDirectory } from './uploadRollback';
 
 const FIRMWARE_HTTP_PORT = 80;
 
@@ -57,7 +58,7 @@ export class UltimateLink implements RetroLink {
 
   async list(path: string): Promise<RemoteFile[]> {
     assertValidPath(path);
-    return this.runFtpOperation((ftp) => ftp.listDirectory(path));
+    return this.runFtpOperation((ftp) => listRestoredDirectory(ftp, path));
   }
 
   async upload(path: string, bytes: Uint8Array, options: JobOptions = {}): Promise<void> {

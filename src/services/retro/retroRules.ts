@@ -30,12 +30,15 @@ export function assertValidNewPath(path: string): void {
   }
 }
 
+/** Firmware 3.15 confirms an empty upload and creates no file. */
+export function isValidUploadSize(byteCount: number): boolean {
+  return byteCount > 0 && byteCount <= MAX_UPLOAD_SIZE;
+}
+
 export function assertUploadSize(byteCount: number): void {
-  // Firmware 3.15 confirms an empty upload and creates no file.
-  if (byteCount === 0) throw new RetroError('empty-file', 'byteCount must be positive, got 0');
-  if (byteCount > MAX_UPLOAD_SIZE) {
-    const message = `byteCount must be at most ${MAX_UPLOAD_SIZE}, got ${byteCount}`;
-    throw new RetroError('upload-too-large', message);
+  if (!isValidUploadSize(byteCount)) {
+    const message = `byteCount must be in 1..${MAX_UPLOAD_SIZE}, got ${byteCount}`;
+    throw new RetroError(byteCount === 0 ? 'empty-file' : 'upload-too-large', message);
   }
 }
 

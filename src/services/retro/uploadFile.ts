@@ -1,17 +1,15 @@
 import { areArraysEqual } from '../../core/common/arrays';
 import { type JobOptions, throwIfCancelled } from '../jobs/runSlicedJob';
 import type { FtpClient } from './FtpClient';
-import { createRemoteName, getBaseName, getParentPath, joinPath } from './remotePaths';
-import { hasErrorCode, RetroError } from './RetroError';
+import { hasErrorCode, ReplacementError, RetroError } from './RetroError';
 import type { WriteOptions } from './TcpConnection';
+import { createUploadPaths, rollBackUpload, type UploadPaths } from './uploadRollback';
 
 /** Commodore 64 Ultimate 1.1.0 and 1.2.0 can store wrong bytes at the right size on these. */
 const USB_VOLUME = /^\/usb/i;
 
 /** Small, separate segments avoid that defect, at 35 KB/s. */
 const PACED_WRITES: WriteOptions = { chunkSize: 700, chunkIntervalMs: 20 };
-
-type UploadPaths = { path: string; temporaryPath: string; backupPath: string };
 
 /** Stores `bytes` under a temporary name, verifies them, and only then moves them to `path`. */
 export async function uploadFile(
@@ -28,25 +26,35 @@ export async function uploadFile(
   try {
     await storeWithRetry(ftp, paths.temporaryPath, bytes, options);
     throwIfCancelled(options.signal);
-    if (existingKind === 'file') await ftp.renameFile(path, paths.backupPath);
-    await ftp.renameFile(paths.temporaryPath, path);
+    if (existingKind === null) await ftp.renameFile(paths.temporaryPath, path);
   } catch (error) {
-    // After a timeout the device is offline. Otherwise `error` matters more than a failed rollback.
-    if (!hasErrorCode(error, 'timeout')) await Promise.allSettled([rollBackUpload(ftp, paths)]);
+    await attemptRollback(ftp, paths, error);
     throw error;
   }
-  // The upload has succeeded even if the device keeps the backup, as it does a read-only file.
-  if (existingKind === 'file') await Promise.allSettled([ftp.deleteFile(paths.backupPath)]);
+  if (existingKind === 'file') await replaceOriginal(ftp, paths);
 }
 
-function createUploadPaths(path: string): UploadPaths {
-  const directoryPath = getParentPath(path);
-  const token = Date.now().toString(36);
-  return {
-    path,
-    temporaryPath: joinPath(directoryPath, `upload-${token}.tmp`),
-    backupPath: joinPath(directoryPath, createRemoteName(`old-${token}-${getBaseName(path)}`)),
-  };
+async function replaceOriginal(ftp: FtpClient, paths: UploadPaths): Promise<void> {
+  try {
+    await ftp.renameFile(paths.path, paths.backupPath);
+    await ftp.renameFile(paths.temporaryPath, paths.path);
+  } catch (error) {
+    const isRestored = await attemptRollback(ftp, paths, error);
+    throw !isRestored && error instanceof RetroError ? new ReplacementError(error, paths) : error;
+  }
+  // The upload has succeeded even if the device keeps the backup, as it does a read-only file.
+  await Promise.allSettled([ftp.deleteFile(paths.backupPath)]);
+}
+
+/** Returns whether the rollback succeeded. After a timeout the device is offline, so none runs. */
+async function attemptRollback(
+  ftp: FtpClient,
+  paths: UploadPaths,
+  cause: unknown,
+): Promise<boolean> {
+  if (hasErrorCode(cause, 'timeout')) return false;
+  const [{ status }] = await Promise.allSettled([rollBackUpload(ftp, paths)]);
+  return status === 'fulfilled';
 }
 
 async function storeWithRetry(
@@ -90,10 +98,4 @@ async function storeAndVerify(
     throw new RetroError('corrupted-transfer', message);
   }
   if (needsReadBack) await ftp.retrieveFile({ path, size }, compareChunk, getPassOptions(1));
-}
-
-async function rollBackUpload(ftp: FtpClient, paths: UploadPaths): Promise<void> {
-  await ftp.ensureSession();
-  if (await ftp.getEntryKind(paths.backupPath)) await ftp.renameFile(paths.backupPath, paths.path);
-  await ftp.deleteFile(paths.temporaryPath);
 }

@@ -1,4 +1,5 @@
 import { CancellationError } from '../../services/jobs/runSlicedJob';
+import { getBaseName } from '../../services/retro/remotePaths';
 import { hasErrorCode } from '../../services/retro/RetroError';
 import type { Services } from '../../services/Services';
 import type { LibraryStore } from '../library/createLibraryStore';
@@ -14,6 +15,10 @@ export type RetroContext = {
   showToast(toast: Toast): void;
 };
 
+export function isOnline(store: RetroStore): boolean {
+  return store.getState().connection.state === 'online';
+}
+
 export function createConnectionFailure(error: unknown): ConnectionFailure {
   const detail = describeRetroError(error);
   if (hasErrorCode(error, 'timeout', 'unreachable')) return { state: 'offline', detail };
@@ -23,7 +28,7 @@ export function createConnectionFailure(error: unknown): ConnectionFailure {
 /** Records what the failure of an operation reveals about the device. */
 export function updateDeviceState(store: RetroStore, error: unknown): void {
   // Otherwise `error` belongs to a connection that has been replaced.
-  if (store.getState().connection.state !== 'online') return;
+  if (!isOnline(store)) return;
   const failure = createConnectionFailure(error);
   if (failure.state !== 'refused') store.setState({ connection: failure });
   if (hasErrorCode(error, 'remote-control-off')) store.setState({ mountedImages: null });
@@ -44,12 +49,22 @@ export function runOperation(
   return operation().catch((error: unknown) => reportFailure(context, failureMessage, error));
 }
 
-/** Marks the file at `path` as busy until `operation` settles. */
-export async function trackBusyFile(
-  store: RetroStore,
+/** Marks the file at `path` as busy during `operation`. Does nothing if it is busy already. */
+export async function runFileOperation(
+  context: RetroContext,
+  verb: 'play' | 'run' | 'mount' | 'delete',
   path: string,
-  operation: Promise<void>,
+  operation: () => Promise<void>,
 ): Promise<void> {
-  store.setState({ busyPath: path });
-  await operation.finally(() => store.setState({ busyPath: null }));
+  const { getState, setState } = context.store;
+  if (getState().busyPaths.includes(path)) return;
+  setState({ busyPaths: [...getState().busyPaths, path] });
+  await runOperation(context, `Couldn’t ${verb} ${getBaseName(path)}`, operation);
+  setState({ busyPaths: getState().busyPaths.filter((busyPath) => busyPath !== path) });
+}
+
+/** Reads `mountedImages` again, unless remote control is off. */
+export async function refreshDrives({ store, services }: RetroContext): Promise<void> {
+  if (!store.getState().mountedImages) return;
+  store.setState({ mountedImages: await services.retroLink.getMountedImages() });
 }

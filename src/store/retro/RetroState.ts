@@ -38,8 +38,8 @@ export type RetroData = DeviceStatus & {
   /** Why `currentPath` could not be read. */
   listingError: string | null;
   expandedPaths: readonly string[];
-  /** The file that a command is pending for. */
-  busyPath: string | null;
+  /** The files that a command is pending for. */
+  busyPaths: readonly string[];
   transfer: FileTransfer | null;
   /** The name of an existing file; the upload waits for `resolveConflict`. */
   conflictingName: string | null;
@@ -65,7 +65,7 @@ export type ConnectionActions = {
 export type DirectoryActions = {
   openDirectory(path: string): Promise<void>;
   toggleDirectory(path: string): Promise<void>;
-  /** Reads the current directory and the drives again. */
+  /** Reads the current directory, the volumes and the drives again. */
   refreshDevice(): Promise<void>;
   /** Creates it inside the current directory. */
   createDirectory(name: string): Promise<void>;

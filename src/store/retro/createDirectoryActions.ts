@@ -1,4 +1,4 @@
-import { sortFiles } from '../../services/retro/RemoteFile';
+import { runSlicedJob } from '../../services/jobs/runSlicedJob';
 import {
   getBaseName,
   getParentPath,
@@ -6,7 +6,15 @@ import {
   joinPath,
   ROOT_PATH,
 } from '../../services/retro/remotePaths';
-import { type RetroContext, runOperation, trackBusyFile, updateDeviceState } from './RetroContext';
+import { sortFiles } from '../../services/retro/sortFiles';
+import {
+  isOnline,
+  refreshDrives,
+  type RetroContext,
+  runFileOperation,
+  runOperation,
+  updateDeviceState,
+} from './RetroContext';
 import { describeRetroError } from './retroMessages';
 import type { DirectoryActions, RetroData } from './RetroState';
 
@@ -19,7 +27,9 @@ export const INITIAL_DIRECTORY_STATE = {
 
 /** Reads a directory into `listings`. Rejects as `RetroLink.list` does. */
 async function updateListing({ store, services }: RetroContext, path: string): Promise<void> {
-  const files = sortFiles(await services.retroLink.list(path));
+  const { device } = store.getState();
+  const files = await runSlicedJob(sortFiles(await services.retroLink.list(path)));
+  if (device !== store.getState().device) return;
   store.setState(({ listings }) => ({ listings: { ...listings, [path]: files } }));
 }
 
@@ -62,12 +72,11 @@ export function createDirectoryActions(context: RetroContext): DirectoryActions 
     },
 
     async refreshDevice() {
-      await loadListing(context, store.getState().currentPath);
-      const { connection, mountedImages } = store.getState();
-      if (connection.state !== 'online' || !mountedImages) return;
-      await runOperation(context, 'Couldn’t read the drives', async () => {
-        store.setState({ mountedImages: await retroLink.getMountedImages() });
-      });
+      const { currentPath } = store.getState();
+      await loadListing(context, currentPath);
+      if (isOnline(store) && currentPath !== ROOT_PATH) await loadListing(context, ROOT_PATH);
+      if (!isOnline(store)) return;
+      await runOperation(context, 'Couldn’t read the drives', () => refreshDrives(context));
     },
 
     createDirectory: (name) =>
@@ -79,8 +88,8 @@ export function createDirectoryActions(context: RetroContext): DirectoryActions 
       }),
 
     deleteFile: (path) =>
-      runOperation(context, `Couldn’t delete ${getBaseName(path)}`, async () => {
-        await trackBusyFile(store, path, retroLink.delete(path));
+      runFileOperation(context, 'delete', path, async () => {
+        await retroLink.delete(path);
         showToast({ kind: 'success', message: `Deleted ${getBaseName(path)}` });
         await loadListing(context, getParentPath(path));
       }),

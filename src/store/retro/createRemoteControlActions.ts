@@ -1,6 +1,12 @@
 import { serializeModule } from '../../core/mod-format/serializeModule';
 import { getBaseName } from '../../services/retro/remotePaths';
-import { type RetroContext, runOperation, trackBusyFile } from './RetroContext';
+import {
+  isOnline,
+  refreshDrives,
+  type RetroContext,
+  runFileOperation,
+  runOperation,
+} from './RetroContext';
 import { FAILURE_TITLES } from './retroMessages';
 import type { NamedModule, RemoteControlActions } from './RetroState';
 
@@ -23,26 +29,25 @@ export function createRemoteControlActions(context: RetroContext): RemoteControl
     showToast({ kind: 'success', message: `Playing ${name} on the C64`, detail, action });
   }
 
-  async function updateMountedImages(): Promise<void> {
-    store.setState({ mountedImages: await retroLink.getMountedImages() });
+  async function sendModule({ module, name }: NamedModule): Promise<void> {
+    await retroLink.playModule(serializeModule(module));
+    // The device confirms any module, whether or not its player can read it.
+    const caveat = `Its player may not support ${module.channelCount} channels.`;
+    showPlayingToast(name, module.channelCount > AMIGA_CHANNEL_COUNT ? caveat : undefined);
   }
 
-  async function sendModule({ module, name }: NamedModule): Promise<void> {
+  async function connectAndSendModule(namedModule: NamedModule): Promise<void> {
+    const { name } = namedModule;
     showToast({ kind: 'info', message: `Sending ${name} to the C64…` });
-    if (store.getState().connection.state !== 'online') await store.getState().connectDevice();
-    const { connection } = store.getState();
-    if ('detail' in connection) {
-      const action = { label: 'Retry', onPress: () => void sendModule({ module, name }) };
-      const { state, detail } = connection;
-      showToast({ kind: 'error', message: FAILURE_TITLES[state], detail, action });
+    if (!isOnline(store)) await store.getState().connectDevice();
+    if (isOnline(store)) {
+      await runOperation(context, `Couldn’t play ${name}`, () => sendModule(namedModule));
     }
-    if (connection.state !== 'online') return;
-    await runOperation(context, `Couldn’t play ${name}`, async () => {
-      await retroLink.playModule(serializeModule(module));
-      // The device confirms any module, whether or not its player can read it.
-      const caveat = `Its player may not support ${module.channelCount} channels.`;
-      showPlayingToast(name, module.channelCount > AMIGA_CHANNEL_COUNT ? caveat : undefined);
-    });
+    const { connection } = store.getState();
+    if (!('detail' in connection)) return;
+    const { state, detail } = connection;
+    const action = { label: 'Retry', onPress: () => void connectAndSendModule(namedModule) };
+    showToast({ kind: 'error', message: FAILURE_TITLES[state], detail, action });
   }
 
   return {
@@ -51,34 +56,34 @@ export function createRemoteControlActions(context: RetroContext): RemoteControl
     async playModule(namedModule) {
       const { device } = store.getState();
       store.setState({ pendingModule: device ? null : namedModule });
-      if (device) await sendModule(namedModule);
+      if (device) await connectAndSendModule(namedModule);
     },
 
     discardPendingModule: () => store.setState({ pendingModule: null }),
 
     playFile: (path) =>
-      runOperation(context, `Couldn’t play ${getBaseName(path)}`, async () => {
-        await trackBusyFile(store, path, retroLink.play(path));
+      runFileOperation(context, 'play', path, async () => {
+        await retroLink.play(path);
         showPlayingToast(getBaseName(path));
       }),
 
     runFile: (path) =>
-      runOperation(context, `Couldn’t run ${getBaseName(path)}`, async () => {
-        await trackBusyFile(store, path, retroLink.run(path));
+      runFileOperation(context, 'run', path, async () => {
+        await retroLink.run(path);
         showToast({ kind: 'success', message: `Running ${getBaseName(path)}` });
       }),
 
     mountImage: (drive, path) =>
-      runOperation(context, `Couldn’t mount ${getBaseName(path)}`, async () => {
-        await trackBusyFile(store, path, retroLink.mount(drive, path));
-        await updateMountedImages();
+      runFileOperation(context, 'mount', path, async () => {
+        await retroLink.mount(drive, path);
+        await refreshDrives(context);
         showToast({ kind: 'success', message: `${getBaseName(path)} is in drive ${drive}` });
       }),
 
     ejectImage: (drive) =>
       runOperation(context, `Couldn’t eject drive ${drive}`, async () => {
         await retroLink.eject(drive);
-        await updateMountedImages();
+        await refreshDrives(context);
         showToast({ kind: 'success', message: `Drive ${drive} is empty` });
       }),
   };

@@ -2,6 +2,7 @@ import { createFakeServices } from '../../../dev/createFakeServices';
 import { FAKE_RETRO_HOST, FAKE_RETRO_PASSWORD } from '../../../dev/fakes/FakeRetroLink';
 import { buildModule } from '../../../test/support/buildModule';
 import { serializeModule } from '../../core/mod-format/serializeModule';
+import { ReplacementError, RetroError } from '../../services/retro/RetroError';
 import { RETRO_TIMEOUT_MS } from '../../services/retro/RetroLink';
 import { MAX_UPLOAD_SIZE } from '../../services/retro/retroRules';
 import { createStores } from '../createStores';
@@ -86,6 +87,21 @@ describe('device', () => {
     expect(getState().connection.state).toBe('offline');
   });
 
+  test('Play on C64 offers Retry when the device has gone offline', async () => {
+    computer.isOffline = true;
+    void getState().playModule({ module: buildModule(), name: 'Test song' });
+    await jest.advanceTimersByTimeAsync(RETRO_TIMEOUT_MS);
+    expect(getToast()).toMatchObject({ message: 'Device unreachable', action: { label: 'Retry' } });
+  });
+
+  test('a listing that arrives after the device was forgotten is discarded', async () => {
+    services.retroLink.latencyMs = 100;
+    void getState().openDirectory('/Temp');
+    await getState().forgetDevice();
+    await jest.advanceTimersByTimeAsync(100);
+    expect(getState().listings).toEqual({});
+  });
+
   test('going to the background frees the connection', () => {
     services.system.setForeground(false);
     expect(services.retroLink.isConnected).toBe(false);
@@ -114,8 +130,8 @@ describe('drives', () => {
     expect(getState().mountedImages).toEqual({ A: null, B: null });
   });
 
-  test('a mounted disk image is not replaced', async () => {
-    await getState().mountImage('A', DISK_PATH);
+  test('a disk image that was mounted at the device is not replaced', async () => {
+    computer.drives.A.imagePath = DISK_PATH;
     await uploadFiles({ 'side.d64': NEW_BYTES });
     expect(getToast().detail).toContain('Eject it first');
   });
@@ -131,6 +147,18 @@ describe('files', () => {
   test('a new directory is listed before files', async () => {
     await getState().createDirectory('tunes');
     expect(getListedPaths()).toEqual(['/USB0/tunes', DISK_PATH]);
+  });
+
+  test('a refresh finds a volume that was plugged in', async () => {
+    computer.createDirectory('/USB1');
+    await getState().refreshDevice();
+    expect(getState().listings['/'].at(-1).path).toBe('/USB1');
+  });
+
+  test('a double tap on Run resets the machine once', async () => {
+    computer.writeFile('/USB0/a.prg', NEW_BYTES);
+    await Promise.all([getState().runFile('/USB0/a.prg'), getState().runFile('/USB0/a.prg')]);
+    expect(computer.resetCount).toBe(1);
   });
 
   test('a deleted file leaves the listing', async () => {
@@ -170,6 +198,21 @@ describe('files', () => {
     await jest.advanceTimersByTimeAsync(5000);
     expect(computer.listFiles('/USB0')).toHaveLength(1);
     expect(getToast()).toBeNull();
+  });
+
+  test('an upload shows its progress while it waits for the first reply', async () => {
+    computer.isOffline = true;
+    await uploadFiles({ 'a.prg': NEW_BYTES });
+    expect(getState().transfer).toMatchObject({ name: 'a.prg', progress: 0 });
+  });
+
+  test('the offline state names the backup of an interrupted replacement', async () => {
+    const paths = { path: '/USB0/a.prg', backupPath: '/USB0/old-1-a.prg' };
+    const error = new ReplacementError(new RetroError('timeout', ''), paths);
+    jest.spyOn(services.retroLink, 'upload').mockRejectedValue(error);
+    await uploadFiles({ 'a.prg': NEW_BYTES });
+    const detail = expect.stringContaining('old-1-a.prg');
+    expect(getState().connection).toEqual({ state: 'offline', detail });
   });
 
   test('a downloaded module lands in the Library', async () => {

@@ -22,7 +22,7 @@ export function createRetroStore({ services, toast, library }: Dependencies): Re
       productName: null,
       mountedImages: null,
       ...INITIAL_DIRECTORY_STATE,
-      busyPath: null,
+      busyPaths: [],
       transfer: null,
       conflictingName: null,
       pendingModule: null,

@@ -1,6 +1,6 @@
 import { formatCount } from '../../core/common/formatting';
 import { serializeModule } from '../../core/mod-format/serializeModule';
-import type { JobOptions } from '../../services/jobs/runSlicedJob';
+import { type JobOptions, throwIfCancelled } from '../../services/jobs/runSlicedJob';
 import {
   arePathsEqual,
   createRemoteName,
@@ -9,11 +9,17 @@ import {
 } from '../../services/retro/remotePaths';
 import { RetroError } from '../../services/retro/RetroError';
 import { getMountedDrives } from '../../services/retro/RetroLink';
-import { assertUploadSize } from '../../services/retro/retroRules';
+import { assertUploadSize, isValidUploadSize } from '../../services/retro/retroRules';
 import { type ExternalFile, shareBytes } from '../../services/storage/FileExchange';
 import { describeLibraryError } from '../library/libraryMessages';
 import { loadListing } from './createDirectoryActions';
-import { reportFailure, type RetroContext, runOperation } from './RetroContext';
+import {
+  isOnline,
+  refreshDrives,
+  reportFailure,
+  type RetroContext,
+  runOperation,
+} from './RetroContext';
 import type { FileTransfer, TransferActions } from './RetroState';
 
 /** Limits a transfer of any size to about 100 renders. */
@@ -21,32 +27,44 @@ const MIN_PROGRESS_STEP = 0.01;
 
 type UploadSource = Omit<ExternalFile, 'uri'>;
 
+function createUploadTransfer({ name, size }: UploadSource): FileTransfer {
+  return { direction: 'upload', name: createRemoteName(name), size, progress: 0 };
+}
+
 export function createTransferActions(context: RetroContext): TransferActions {
   const { store, library, showToast } = context;
   const { retroLink, fileExchange, system } = context.services;
   let abortController = new AbortController();
   let onConflictResolved: ((shouldReplace: boolean) => void) | undefined;
 
+  /** Shows `transfer` and keeps the screen awake until `operation` settles. */
   async function runTransfer<Result>(
-    transfer: Omit<FileTransfer, 'progress'>,
+    transfer: FileTransfer,
     operation: (options: JobOptions) => Promise<Result>,
   ): Promise<Result> {
     abortController = new AbortController();
     const { signal } = abortController;
     function onProgress(progress: number): void {
-      const shownProgress = store.getState().transfer?.progress ?? 0;
-      if (signal.aborted || Math.abs(progress - shownProgress) < MIN_PROGRESS_STEP) return;
-      store.setState({ transfer: { ...transfer, progress } });
+      const shownTransfer = store.getState().transfer;
+      if (signal.aborted || !shownTransfer) return;
+      if (Math.abs(progress - shownTransfer.progress) < MIN_PROGRESS_STEP) return;
+      store.setState({ transfer: { ...shownTransfer, progress } });
     }
 
     const releaseScreen = system.keepScreenAwake('retro-transfer');
-    store.setState({ transfer: { ...transfer, progress: 0 } });
+    function endTransfer(): void {
+      releaseScreen();
+      store.setState({ transfer: null });
+    }
+
+    store.setState({ transfer });
+    // A cancelled operation cleans up in the background, while the next transfer may start.
+    signal.addEventListener('abort', endTransfer);
     try {
       return await operation({ signal, onProgress });
     } finally {
-      releaseScreen();
-      // After a cancellation, `transfer` may already describe the next one.
-      if (!signal.aborted) store.setState({ transfer: null });
+      signal.removeEventListener('abort', endTransfer);
+      if (!signal.aborted) endTransfer();
     }
   }
 
@@ -63,32 +81,29 @@ export function createTransferActions(context: RetroContext): TransferActions {
   async function uploadFiles(sources: readonly UploadSource[]): Promise<void> {
     const directoryPath = store.getState().currentPath;
     const uploadedPaths: string[] = [];
-    let source = sources[0];
+    let source = sources.find(({ size }) => !isValidUploadSize(size)) ?? sources[0];
     try {
-      for (source of sources) assertUploadSize(source.size);
-      const existingPaths = (await retroLink.list(directoryPath)).map((file) => file.path);
-      for (source of sources) {
-        const path = joinPath(directoryPath, createRemoteName(source.name));
-        const usedPaths = [...existingPaths, ...uploadedPaths];
-        const hasConflict = usedPaths.some((usedPath) => arePathsEqual(usedPath, path));
-        if (hasConflict && !(await confirmReplacement(path))) continue;
-        await uploadSource(source, path);
-        uploadedPaths.push(path);
-        // A cancellation that came too late for this file still applies to the others.
-        if (abortController.signal.aborted) break;
-      }
+      assertUploadSize(source.size);
+      await runTransfer(createUploadTransfer(source), async (options) => {
+        const existingPaths = (await retroLink.list(directoryPath)).map((file) => file.path);
+        await refreshDrives(context);
+        for (source of sources) {
+          throwIfCancelled(options.signal);
+          const transfer = createUploadTransfer(source);
+          const path = joinPath(directoryPath, transfer.name);
+          const usedPaths = [...existingPaths, ...uploadedPaths];
+          const hasConflict = usedPaths.some((usedPath) => arePathsEqual(usedPath, path));
+          if (hasConflict && !(await confirmReplacement(path))) continue;
+          store.setState({ transfer });
+          await retroLink.upload(path, await source.readBytes(), options);
+          uploadedPaths.push(path);
+        }
+      });
       showUploadedToast(uploadedPaths);
     } catch (error) {
       reportFailure(context, `Couldn’t upload ${source.name}`, error);
     }
-    if (uploadedPaths.length > 0) await loadListing(context, directoryPath);
-  }
-
-  function uploadSource(source: UploadSource, path: string): Promise<void> {
-    const transfer = { direction: 'upload', name: getBaseName(path), size: source.size } as const;
-    return runTransfer(transfer, async (options) =>
-      retroLink.upload(path, await source.readBytes(), options),
-    );
+    if (uploadedPaths.length > 0 && isOnline(store)) await loadListing(context, directoryPath);
   }
 
   function showUploadedToast(paths: readonly string[]): void {
@@ -135,15 +150,11 @@ export function createTransferActions(context: RetroContext): TransferActions {
     downloadFile: ({ path, size, type }) =>
       runOperation(context, `Couldn’t download ${getBaseName(path)}`, async () => {
         const name = getBaseName(path);
-        const bytes = await runTransfer({ direction: 'download', name, size }, (options) =>
-          retroLink.download(path, options),
-        );
+        const transfer = { direction: 'download', name, size, progress: 0 } as const;
+        const bytes = await runTransfer(transfer, (options) => retroLink.download(path, options));
         await (type === 'mod' ? importDownload(name, bytes) : shareDownload(name, bytes));
       }),
 
-    cancelTransfer() {
-      abortController.abort();
-      store.setState({ transfer: null });
-    },
+    cancelTransfer: () => abortController.abort(),
   };
 }

@@ -1,5 +1,11 @@
 import { formatFileSize } from '../../core/common/formatting';
-import { RefusalError, RetroError, type RetroErrorCode } from '../../services/retro/RetroError';
+import { getBaseName } from '../../services/retro/remotePaths';
+import {
+  RefusalError,
+  ReplacementError,
+  RetroError,
+  type RetroErrorCode,
+} from '../../services/retro/RetroError';
 import { MAX_DOWNLOAD_SIZE, MAX_UPLOAD_SIZE } from '../../services/retro/retroRules';
 import { describeLibraryError } from '../library/libraryMessages';
 import type { ConnectionFailure } from './RetroState';
@@ -42,8 +48,15 @@ export const FAILURE_TITLES: Record<ConnectionFailure['state'], string> = {
   'access-denied': 'Local network access is off',
 };
 
+function describeBackup({ path, backupPath }: ReplacementError): string {
+  return `If ${getBaseName(path)} is missing, it is safe as ${getBaseName(backupPath)}, and is put back when you next open its folder here.`;
+}
+
 /** Returns the cause of a failure in the user's words, or in the device's for a refusal. */
 export function describeRetroError(error: unknown): string {
+  if (error instanceof ReplacementError) {
+    return `${describeBackup(error)} ${describeRetroError(error.cause)}`;
+  }
   if (error instanceof RefusalError) {
     const replyText = error.replyText.slice(0, MAX_SHOWN_REPLY_LENGTH);
     return `The C64 replied “${replyText}” ${RETRO_MESSAGES[error.code]}`.trim();

@@ -25,6 +25,10 @@ export class FirmwareFtpSession {
   }
 
   async serveCommands() {
+    if (!this.computer.hasFreeConnection) {
+      this.socket.end('421 Too many FTP connections, try again later.\r\n');
+      return;
+    }
     this.sendReply('220 Ultimate 64 FTP: IP = 127.0.0.1. Hello 127.0.0.1:39109');
     for await (const rawLine of createInterface({ input: this.socket.setEncoding('latin1') })) {
       const line = decodeCp437(Buffer.from(rawLine, 'latin1'));

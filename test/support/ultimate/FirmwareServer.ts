@@ -5,7 +5,7 @@ import { FakeUltimate } from '../../../dev/fakes/FakeUltimate';
 import { encodeCp437 } from '../../../src/services/retro/cp437';
 import { FirmwareFtpSession } from './FirmwareFtpSession';
 import { handleRestRequest } from './handleRestRequest';
-import { listenOnLoopback } from './loopback';
+import { createLoopbackSocket, listenOnLoopback } from './loopback';
 
 /** The FTP and REST services of firmware 3.14 or 3.15, on loopback ports. */
 export class FirmwareServer {
@@ -36,6 +36,12 @@ export class FirmwareServer {
     this.httpServer = this.trackServer(http.createServer());
     this.httpServer.on('request', (request, response) => this.serveHttpRequest(request, response));
   }
+
+  /** A `SocketFactory` that fails without connecting on a port that another process may own. */
+  createSocket = (host, port) =>
+    this.servers.some((server) => server.address()?.port === port)
+      ? createLoopbackSocket(host, port)
+      : new net.Socket().destroy(new Error(`port ${port} is closed`));
 
   trackServer(server) {
     this.servers.push(server);

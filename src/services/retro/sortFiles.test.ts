@@ -1,0 +1,17 @@
+import { completeJob } from '../../core/common/Job';
+import { createRange } from '../../core/common/numbers';
+import { sortFiles } from './sortFiles';
+
+function sortPaths(paths) {
+  const files = paths.map((path) => ({ path, type: path.includes('.') ? 'sid' : 'directory' }));
+  return completeJob(sortFiles(files)).map(({ path }) => path);
+}
+
+test('directories come first, and letter case is ignored', () => {
+  expect(sortPaths(['/B.sid', '/z', '/a.sid'])).toEqual(['/z', '/a.sid', '/B.sid']);
+});
+
+test('a listing that takes several steps is sorted and keeps equal names', () => {
+  const paths = createRange(5000).map((index) => `/${(index * 7919) % 2500}.sid`);
+  expect(sortPaths(paths)).toEqual([...paths].sort());
+});
