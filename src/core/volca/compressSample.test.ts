@@ -11,3 +11,8 @@ test('a sample with an incompressible chunk is sent at 16 bits', () => {
   const { bitDepth } = completeJob(compressSample(generateWaveform('alternating', 4096)));
   expect(bitDepth).toBe(16);
 });
+
+test('progress never decreases, also across the second attempt at 16 bits', () => {
+  const progressValues = [...compressSample(generateWaveform('alternating', 4096))];
+  expect(progressValues).toEqual([...progressValues].sort((first, second) => first - second));
+});

@@ -1,4 +1,4 @@
-import type { Job } from '../common/Job';
+import { type Job, scaleJobProgress } from '../common/Job';
 import { BitWriter } from './BitWriter';
 import { chooseFieldWidths, SELECTOR_WIDTH } from './fieldWidths';
 
@@ -52,13 +52,16 @@ function encodeResiduals(values: number[], residuals: number[], bitDepth: BitDep
   return writer;
 }
 
-function encodeShortestBody(values: number[], bitDepth: BitDepth): ChunkBody {
+function* encodeShortestBody(values: number[], bitDepth: BitDepth): Job<ChunkBody> {
   const predictionErrors = values.slice();
   for (let index = 2; index < values.length; index++) {
     predictionErrors[index] -= 2 * values[index - 1] - values[index - 2];
   }
+  yield 0;
   const direct = encodeResiduals(values, values, bitDepth);
+  yield 0.5;
   const predicted = encodeResiduals(values, predictionErrors, bitDepth);
+  yield 1;
   const body =
     predicted.bitCount < direct.bitCount
       ? { mode: ChunkMode.Predicted, writer: predicted }
@@ -85,10 +88,11 @@ export function* compressSampleAtDepth(data: Int8Array, bitDepth: BitDepth): Job
   let byteCount = 0;
   let hasRawChunk = false;
   for (let start = 0; start < data.length; start += CHUNK_FRAME_COUNT) {
-    yield start / data.length;
-    const frames = Array.from(data.subarray(start, start + CHUNK_FRAME_COUNT));
+    const end = Math.min(start + CHUNK_FRAME_COUNT, data.length);
+    const frames = Array.from(data.subarray(start, end));
     const values = frames.map((frame) => frame << (bitDepth - 8));
-    const body = encodeShortestBody(values, bitDepth);
+    const bodyJob = encodeShortestBody(values, bitDepth);
+    const body = yield* scaleJobProgress(bodyJob, start / data.length, end / data.length);
     const chunk = encodeChunkHeader(frames, body).concat(body.writer.getBytes());
     bytes.set(chunk, byteCount);
     byteCount += chunk.length;
@@ -102,6 +106,7 @@ export function* compressSampleAtDepth(data: Int8Array, bitDepth: BitDepth): Job
  * device erases its flash memory, so a sample with such a chunk is sent at 16 bits.
  */
 export function* compressSample(data: Int8Array): Job<CompressedSample> {
-  const compressed = yield* compressSampleAtDepth(data, 8);
-  return compressed.hasRawChunk ? yield* compressSampleAtDepth(data, 16) : compressed;
+  const compressed = yield* scaleJobProgress(compressSampleAtDepth(data, 8), 0, 0.5);
+  if (!compressed.hasRawChunk) return compressed;
+  return yield* scaleJobProgress(compressSampleAtDepth(data, 16), 0.5, 1);
 }

@@ -18,7 +18,7 @@ function getSwitchBitCount(width: number, hasEscapeBit: boolean): number {
   return width + SELECTOR_WIDTH + (hasEscapeBit ? 1 : 0);
 }
 
-/** Widens each run of `width` to a neighbour's width where switching costs at least as much. */
+/** Widens each run of `width` to an adjacent width where switching costs at least as much. */
 function mergeRuns(widths: number[], width: number, bitDepth: number): void {
   let start = widths.indexOf(width);
   while (start >= 0) {

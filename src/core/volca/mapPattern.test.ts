@@ -89,6 +89,12 @@ test('above 10 parts, the channels of one sample share a part', () => {
   expect([voices.length, omissions.droppedNoteCount]).toEqual([3, 0]);
 });
 
+test('a shared part ignores the channel whose note has been cut off', () => {
+  const otherRows = createRange(9).map((index) => `| | C-3 ${index + 2}`);
+  const part = convertFirstPart(['C-3 01', '| C-3 01', '--- -- C00', ...otherRows]);
+  expect(part.motionLanes).toEqual({});
+});
+
 describe('omissions', () => {
   test('list the notes of the least used sample beyond the tenth', () => {
     const rows = createRange(21).map((row) => `C-3 ${1 + (row % 11)}`);

@@ -67,11 +67,12 @@ function getPlayedRows(pattern: Pattern): readonly Row[] {
   return lastRowIndex < 0 ? pattern : pattern.slice(0, lastRowIndex + 1);
 }
 
-/** Where `voices` meet in a row, the first note wins. */
+/** A note cuts off the previous one, whose later events are dropped. In a row, the first wins. */
 function mergeVoices(voices: readonly Voice[]): Voice {
-  const events = voices[0].events.map((_, rowIndex) => {
-    const rowEvents = voices.map((voice) => voice.events[rowIndex]);
-    return rowEvents.find((event) => event?.isTriggered) ?? rowEvents.find(Boolean);
+  let soundingVoice = voices[0];
+  const events = soundingVoice.events.map((_, rowIndex) => {
+    soundingVoice = voices.find((voice) => voice.events[rowIndex]?.isTriggered) ?? soundingVoice;
+    return soundingVoice.events[rowIndex];
   });
   return { ...voices[0], events };
 }

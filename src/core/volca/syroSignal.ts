@@ -24,6 +24,8 @@ const CycleCount = {
   TrailingGap: 3000,
 } as const;
 
+const MAX_BURST_GAP_CYCLE_COUNT = 1000;
+
 /** A gap, which is a steady tone, and the packet that follows it. */
 type Burst = { gapCycleCount: number; packet?: Uint8Array };
 
@@ -55,19 +57,27 @@ export function getSignalTiming(items: readonly EncodedItem[]): SignalTiming {
   };
 }
 
+/** Splits a long gap, so that no burst takes more than a few milliseconds to modulate. */
+function* splitBurst(gapCycleCount: number, packet?: Uint8Array): Generator<Burst> {
+  let remainingCycleCount = gapCycleCount;
+  while (remainingCycleCount > MAX_BURST_GAP_CYCLE_COUNT) {
+    yield { gapCycleCount: MAX_BURST_GAP_CYCLE_COUNT };
+    remainingCycleCount -= MAX_BURST_GAP_CYCLE_COUNT;
+  }
+  yield { gapCycleCount: remainingCycleCount, packet };
+}
+
 function* listBursts(items: readonly EncodedItem[]): Generator<Burst> {
   for (const [itemIndex, item] of items.entries()) {
     const header = serializeItemHeader(item, itemIndex === items.length - 1);
-    yield { gapCycleCount: CycleCount.LeadingGap, packet: createHeaderPacket(header) };
+    yield* splitBurst(CycleCount.LeadingGap, createHeaderPacket(header));
     for (let offset = 0; offset < item.payload.length; offset += BLOCK_LENGTH) {
       const isLongGap = item.longGapBlockIndices.has(offset / BLOCK_LENGTH);
-      yield {
-        gapCycleCount: isLongGap ? CycleCount.LongGap : CycleCount.ShortGap,
-        packet: createDataPacket(item.payload.subarray(offset, offset + BLOCK_LENGTH)),
-      };
+      const packet = createDataPacket(item.payload.subarray(offset, offset + BLOCK_LENGTH));
+      yield* splitBurst(isLongGap ? CycleCount.LongGap : CycleCount.ShortGap, packet);
     }
   }
-  yield { gapCycleCount: CycleCount.TrailingGap };
+  yield* splitBurst(CycleCount.TrailingGap);
 }
 
 /** The channels take turns at the packet's bits, least significant first. */
@@ -87,7 +97,7 @@ function getChannelSymbols({ gapCycleCount, packet }: Burst, channelIndex: numbe
   return symbols;
 }
 
-/** Yields the signal as interleaved 16-bit stereo blocks of under 2 seconds. */
+/** Yields the signal as interleaved 16-bit stereo blocks of under 0.25 s. */
 export function* renderSignalBlocks(items: readonly EncodedItem[]): Generator<Int16Array> {
   const leftModulator = new Modulator(0);
   const rightModulator = new Modulator(1);

@@ -16,7 +16,7 @@ type Props = {
   statusColor?: ColorName;
   /** The card's main figure, such as `46%`. */
   figure?: string;
-  /** Takes the figure's place in a wide window. */
+  /** Shown instead of `figure` in a wide window. */
   icon?: IconName;
   buttons: ReactNode;
   children: ReactNode;

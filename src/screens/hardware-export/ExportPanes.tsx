@@ -28,13 +28,13 @@ export function ExportPanes({ entry }: { entry: LibraryEntry }): ReactNode {
 
   const ExportCard = target === 'synth' ? OscillatorCard : TransferCard;
   const exportCard = <ExportCard moduleName={entry.displayName} />;
-  const sourceCard = <SourceCard key={target} entry={entry} />;
+  const sourceCard = <SourceCard key={`${target} ${entry.id}`} entry={entry} />;
 
   if (isNarrow) {
     return (
       <>
         <ScrollingPane key={target}>
-          <GuideCard />
+          {hasModule && <GuideCard />}
           {sourceCard}
         </ScrollingPane>
         {hasModule && <View>{exportCard}</View>}

@@ -13,21 +13,23 @@ import { useLayout } from '../../hooks/useLayout';
 import { isCableRoute } from '../../store/hardware/HardwareState';
 import { usePalette } from '../../theme/ThemeProvider';
 import { SPACING } from '../../theme/tokens';
+import { CABLE_INSTRUCTION } from './hardwareMessages';
 import { useIsPhoneLayout } from './useIsPhoneLayout';
 
 type Guide = { icon: IconName; title: string; message: string };
 
 const SAMPLER_GUIDE: Guide = {
   icon: 'tablet-landscape-outline',
-  title: 'Connect audio out to the sync-in jack',
-  message: 'Use a stereo cable and a high volume, with any equalizer off and Do Not Disturb on.',
+  title: CABLE_INSTRUCTION,
+  message:
+    'Use a stereo cable, high volume and Do Not Disturb. Turn off mono audio and any equalizer.',
 };
 
 const SYNTH_GUIDE: Guide = {
   icon: 'laptop-outline',
   title: 'Load the file from a computer',
   message:
-    'Add it as a user oscillator in Korg’s Librarian app. It fits the NTS-1, minilogue xd and prologue, but not the NTS-1 mkII.',
+    'Add it as a user oscillator in Korg’s Librarian app. It fits only the model you choose here. The NTS-1 mkII is not supported.',
 };
 
 const CABLE_WIDTH = 3;

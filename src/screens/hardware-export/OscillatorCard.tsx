@@ -4,8 +4,8 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { formatCount } from '../../core/common/formatting';
 import { UNIT_FORMATS } from '../../core/logue/createUnitFile';
-import { getSampleLabel } from '../../core/mod-format/getSampleLabel';
 import { useActions, useAppStore } from '../../hooks/useAppStore';
+import { getExportedSampleName } from '../../store/hardware/getExportedSampleName';
 import { ActionCard, WideButton } from './ActionCard';
 import { SYNTH_DESCRIPTIONS } from './hardwareMessages';
 import { OptionsButton } from './OptionsButton';
@@ -66,9 +66,7 @@ export function OscillatorCard({ moduleName }: { moduleName: string }): ReactNod
       icon="pulse"
       buttons={buttons}
     >
-      <AppText variant="header">
-        {getSampleLabel(module.samples[sampleNumbers[nextIndex] - 1])}
-      </AppText>
+      <AppText variant="header">{getExportedSampleName(module, sampleNumbers[nextIndex])}</AppText>
       <AppText variant="caption" color="textMuted">
         A .{UNIT_FORMATS[model].extension} file for the {name}, firmware {minimumFirmware} or later
       </AppText>

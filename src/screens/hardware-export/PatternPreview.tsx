@@ -10,11 +10,11 @@ import { StateMessage } from '../../components/StateMessage';
 import { Stepper } from '../../components/Stepper';
 import { formatCount, formatTwoDigits } from '../../core/common/formatting';
 import { createRange } from '../../core/common/numbers';
-import { getSampleLabel } from '../../core/mod-format/getSampleLabel';
 import type { Module } from '../../core/mod-format/Module';
 import { countNotes, type PatternMapping } from '../../core/volca/mapPattern';
 import { useActions, useAppStore } from '../../hooks/useAppStore';
 import { useElementSize } from '../../hooks/useElementSize';
+import { getExportedSampleName } from '../../store/hardware/getExportedSampleName';
 import { SPACING } from '../../theme/tokens';
 import { describeOmissions } from './describeOmissions';
 import { LockedDuringJob } from './LockedDuringJob';
@@ -76,7 +76,7 @@ function PartList({ module, mapping }: Props): ReactNode {
         ))}
       </HorizontalStack>
       {mapping.voices.map((voice, partIndex) => {
-        const name = getSampleLabel(module.samples[voice.sampleNumber - 1]);
+        const name = getExportedSampleName(module, voice.sampleNumber);
         const slot = firstSlot + sampleNumbers.indexOf(voice.sampleNumber);
         const noteCount = formatCount(countNotes([voice]), 'note');
         return (
@@ -106,7 +106,7 @@ function PartList({ module, mapping }: Props): ReactNode {
 }
 
 function OmissionList({ module, mapping }: Props): ReactNode {
-  const descriptions = describeOmissions(mapping.omissions, module.samples);
+  const descriptions = describeOmissions(mapping.omissions, module);
   if (descriptions.length === 0) {
     return (
       <ListRow

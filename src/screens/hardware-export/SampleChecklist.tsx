@@ -13,13 +13,13 @@ import { SampleThumbnail } from '../../components/SampleThumbnail';
 import { StateMessage } from '../../components/StateMessage';
 import { formatCount, formatTwoDigits } from '../../core/common/formatting';
 import { exceedsCapacity } from '../../core/logue/fitSample';
-import { getSampleLabel } from '../../core/mod-format/getSampleLabel';
 import type { Module, Sample } from '../../core/mod-format/Module';
 import { useActions, useAppStore } from '../../hooks/useAppStore';
+import { getExportedSampleName } from '../../store/hardware/getExportedSampleName';
 import { getSampleStatus, isJobActive } from '../../store/hardware/HardwareState';
 import { usePalette } from '../../theme/ThemeProvider';
 import { SPACING } from '../../theme/tokens';
-import { describeFit, describeSampleSize } from './hardwareMessages';
+import { describeFit } from './hardwareMessages';
 import { StatusBadge } from './StatusBadge';
 import { useIsPhoneLayout } from './useIsPhoneLayout';
 
@@ -51,6 +51,7 @@ export function SampleChecklist({ module }: { module: Module }): ReactNode {
           key={sampleNumber}
           sample={module.samples[sampleNumber - 1]}
           sampleNumber={sampleNumber}
+          name={getExportedSampleName(module, sampleNumber)}
         />
       ))}
       <HorizontalStack style={styles.footer}>
@@ -67,9 +68,9 @@ export function SampleChecklist({ module }: { module: Module }): ReactNode {
   );
 }
 
-type RowProps = { sample: Sample; sampleNumber: number };
+type RowProps = { sample: Sample; sampleNumber: number; name: string };
 
-const SampleRow = memo(function SampleRow({ sample, sampleNumber }: RowProps): ReactNode {
+const SampleRow = memo(function SampleRow({ sample, sampleNumber, name }: RowProps): ReactNode {
   const palette = usePalette();
   const isPhoneLayout = useIsPhoneLayout();
   const isSynth = useAppStore('hardware', (state) => state.target === 'synth');
@@ -88,11 +89,13 @@ const SampleRow = memo(function SampleRow({ sample, sampleNumber }: RowProps): R
     <>
       <ListRow
         role="checkbox"
-        aria-label={`${formatTwoDigits(sampleNumber)} ${getSampleLabel(sample)}`}
+        aria-label={`${formatTwoDigits(sampleNumber)} ${name}`}
         aria-checked={isChecked}
         disabled={isLocked && !isChecked}
-        title={getSampleLabel(sample)}
-        subtitle={isTooLong ? describeFit(sample, fitMethod) : describeSampleSize(sample)}
+        title={name}
+        subtitle={
+          isTooLong ? describeFit(sample, fitMethod) : formatCount(sample.data.length, 'byte')
+        }
         subtitleColor={isTooLong ? 'warning' : 'textMuted'}
         leading={
           <Icon
@@ -115,7 +118,7 @@ const SampleRow = memo(function SampleRow({ sample, sampleNumber }: RowProps): R
             )}
           </>
         }
-        controls={isSynth && <PreviewButton sample={sample} sampleNumber={sampleNumber} />}
+        controls={isSynth && <PreviewButton sampleNumber={sampleNumber} name={name} />}
         style={!isPhoneLayout && styles.tabletRow}
         onPress={() => toggleSample(sampleNumber)}
       />
@@ -124,7 +127,7 @@ const SampleRow = memo(function SampleRow({ sample, sampleNumber }: RowProps): R
   );
 });
 
-function PreviewButton({ sample, sampleNumber }: RowProps): ReactNode {
+function PreviewButton({ sampleNumber, name }: Omit<RowProps, 'sample'>): ReactNode {
   const isPlaying = useAppStore(
     'hardware',
     (state) => state.previewedSampleNumber === sampleNumber,
@@ -133,7 +136,7 @@ function PreviewButton({ sample, sampleNumber }: RowProps): ReactNode {
   return (
     <IconButton
       icon={isPlaying ? 'stop' : 'play'}
-      label={`${isPlaying ? 'Stop' : 'Preview'} ${getSampleLabel(sample)}`}
+      label={`${isPlaying ? 'Stop' : 'Preview'} ${name}`}
       variant={isPlaying ? 'tinted' : 'secondary'}
       onPress={() => previewOscillator(isPlaying ? null : sampleNumber)}
     />

@@ -4,8 +4,9 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { HorizontalStack } from '../../components/HorizontalStack';
 import { ProgressBar } from '../../components/ProgressBar';
-import { getSampleLabel } from '../../core/mod-format/getSampleLabel';
 import { useActions, useAppStore } from '../../hooks/useAppStore';
+import { useLayout } from '../../hooks/useLayout';
+import { getExportedSampleName } from '../../store/hardware/getExportedSampleName';
 import {
   getCurrentItemIndex,
   type HardwareJob,
@@ -14,7 +15,7 @@ import {
   type JobFailure,
 } from '../../store/hardware/HardwareState';
 import { ActionCard, WideButton } from './ActionCard';
-import { FAILURE_MESSAGES, formatSeconds } from './hardwareMessages';
+import { CABLE_INSTRUCTION, FAILURE_MESSAGES, formatSeconds } from './hardwareMessages';
 import { RouteWarning } from './RouteWarning';
 import { TransferSummary } from './TransferSummary';
 
@@ -32,14 +33,15 @@ function formatPercent(progress: number): string {
 }
 
 function describeCurrentItem(state: HardwareState): string {
+  const { module, plan } = state;
   const itemIndex = getCurrentItemIndex(state);
-  const { kind, slot } = state.plan.items[itemIndex];
-  const sample = state.module?.samples[state.plan.sampleNumbers[itemIndex] - 1];
-  if (kind === 'sample' && sample) return `${getSampleLabel(sample)} to slot ${slot}`;
-  return `Steps to pattern ${slot + 1}`;
+  const { kind, slot } = plan.items[itemIndex];
+  if (kind === 'pattern' || !module) return `Steps to pattern ${slot + 1}`;
+  return `${getExportedSampleName(module, plan.sampleNumbers[itemIndex])} to slot ${slot}`;
 }
 
 function TransferProgress({ job }: { job: HardwareJob }): ReactNode {
+  const { isNarrow } = useLayout();
   const itemCount = useAppStore('hardware', (state) => state.plan.items.length);
   const itemIndex = useAppStore('hardware', getCurrentItemIndex);
   const itemText = useAppStore('hardware', describeCurrentItem);
@@ -65,6 +67,7 @@ function TransferProgress({ job }: { job: HardwareJob }): ReactNode {
         )}
       </HorizontalStack>
       <AppText variant="caption" color="textMuted">
+        {isNarrow && `${CABLE_INSTRUCTION}. `}
         Leaving this screen cancels the transfer.
       </AppText>
     </ActionCard>

@@ -1,18 +1,18 @@
 import { formatCount } from '../../core/common/formatting';
-import { getSampleLabel } from '../../core/mod-format/getSampleLabel';
 import type { Module } from '../../core/mod-format/Module';
 import type { PatternOmissions } from '../../core/volca/mapPattern';
 import { PART_COUNT } from '../../core/volca/VolcaPattern';
+import { getExportedSampleName } from '../../store/hardware/getExportedSampleName';
 import { getEffectDefinition } from '../pattern-editor/effects/effectCatalog';
 
 type OmissionDescription = { title: string; detail: string };
 
 export function describeOmissions(
   omissions: PatternOmissions,
-  samples: Module['samples'],
+  module: Module,
 ): OmissionDescription[] {
   const listSamples = (sampleNumbers: readonly number[]): string =>
-    sampleNumbers.map((sampleNumber) => getSampleLabel(samples[sampleNumber - 1])).join(', ');
+    sampleNumbers.map((sampleNumber) => getExportedSampleName(module, sampleNumber)).join(', ');
   const effectNames = new Set(omissions.effectCells.map((cell) => getEffectDefinition(cell).name));
 
   return [

@@ -1,4 +1,4 @@
-import { formatCount, formatFileSize, formatInteger } from '../../core/common/formatting';
+import { formatFileSize } from '../../core/common/formatting';
 import type { SynthModel } from '../../core/logue/createUnitFile';
 import { countPlayedFrames, type FitMethod } from '../../core/logue/fitSample';
 import { MAX_OSCILLATOR_FRAME_COUNT } from '../../core/logue/OscillatorSample';
@@ -9,6 +9,8 @@ import { SAMPLER_LIMITS, SUBSECTOR_SIZE, type TransferPlan } from '../../core/vo
 import { PART_SAMPLE_SLOT_COUNT, PATTERN_SLOT_COUNT } from '../../core/volca/VolcaPattern';
 import type { OutputRoute } from '../../services/audio/AudioEngine';
 import type { HardwareState, JobFailure } from '../../store/hardware/HardwareState';
+
+export const CABLE_INSTRUCTION = 'Connect audio out to the sync-in jack';
 
 export const OSCILLATOR_CAPACITY = `${(MAX_OSCILLATOR_FRAME_COUNT / BASE_SAMPLE_RATE).toFixed(2)} s`;
 
@@ -82,14 +84,10 @@ export function describeRefusal({ plan, samplerModel }: HardwareState): string |
   }
 }
 
-export function describeSampleSize({ data }: Sample): string {
-  return formatCount(data.length, 'byte');
-}
-
 /** For a sample above the oscillator's capacity. */
 export function describeFit(sample: Sample, method: FitMethod): string {
   if (method === 'truncate') return `Cut to the first ${OSCILLATOR_CAPACITY}`;
   const sampleRate =
     (getSampleRate(sample) * MAX_OSCILLATOR_FRAME_COUNT) / countPlayedFrames(sample);
-  return `Downsampled to ${formatInteger(Math.round(sampleRate / 1000))} kHz`;
+  return `Downsampled to ${(sampleRate / 1000).toFixed(1)} kHz`;
 }

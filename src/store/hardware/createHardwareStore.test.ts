@@ -1,4 +1,4 @@
-import { unzipSync } from 'fflate';
+import { strFromU8, unzipSync } from 'fflate';
 
 import { createFakeServices } from '../../../dev/createFakeServices';
 import { buildModule, buildSample } from '../../../test/support/buildModule';
@@ -9,7 +9,7 @@ import { createStores } from '../createStores';
 import { getSampleStatus } from './HardwareState';
 
 const MODULE = buildModule({
-  samples: [buildSample(), buildSample(), buildSample({ loopLength: 32 })],
+  samples: [buildSample(), buildSample(), buildSample({ name: '', loopLength: 32 })],
 });
 
 let services, stores, moduleId;
@@ -144,6 +144,16 @@ test('a sample that was cleared in the editor leaves the selection', async () =>
   expect(getState().sampleNumbers).toEqual([1, 3]);
 });
 
+test('a failed job is dismissed when an edit leaves nothing to retry', async () => {
+  getState().updateOptions({ sampleNumbers: [2] });
+  await sendFor(500);
+  getState().leaveScreen();
+  await stores.library.getState().openModule(moduleId);
+  stores.document.getState().commitSample(2, EMPTY_SAMPLE);
+  await getState().loadModule(moduleId);
+  expect(getState().job).toBeNull();
+});
+
 test('the models survive a restart', async () => {
   getState().updateOptions({ samplerModel: 'volca sample2', synthModel: 'prologue' });
   stores = createStores(services);
@@ -162,6 +172,27 @@ test('oscillators with equal names are separate files in the archive', async () 
   await getState().exportOscillators([1, 2], 'Song');
   const fileNames = Object.keys(unzipSync(services.fileExchange.sharedFiles[0].bytes));
   expect(fileNames).toEqual(['01 Square.ntkdigunit', '02 Square.ntkdigunit']);
+});
+
+test('the synth shows the number of an unnamed sample', async () => {
+  await getState().exportOscillators([3], 'Song');
+  const files = unzipSync(services.fileExchange.sharedFiles[0].bytes);
+  expect(JSON.parse(strFromU8(files['osc_Sample_03/manifest.json'])).header.name).toBe('Sample 03');
+});
+
+test('a double tap on Export opens one share sheet', async () => {
+  services.fileExchange.shareFile = jest.fn(() => new Promise(() => {}));
+  void getState().exportOscillators([1], 'Song');
+  await jest.advanceTimersByTimeAsync(100);
+  void getState().exportOscillators([1], 'Song');
+  await jest.advanceTimersByTimeAsync(100);
+  expect(services.fileExchange.shareFile).toHaveBeenCalledTimes(1);
+});
+
+test('samples no longer count as exported after leaving, since they can be edited', async () => {
+  await getState().exportOscillators([1], 'Song');
+  getState().leaveScreen();
+  expect(getState().exportedSampleNumbers).toEqual([]);
 });
 
 test('leaving the screen stops a looping oscillator preview', async () => {

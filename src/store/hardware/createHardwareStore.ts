@@ -133,6 +133,8 @@ export function createHardwareStore(dependencies: Dependencies): HardwareStore {
         if (moduleId !== get().moduleId || isJobActive(get())) return;
         updatePlan({ module: null, sampleNumbers: [], loadError });
       }
+      // A refused plan cannot be retried.
+      if (get().plan.refusal) get().dismissJob();
     },
     updateOptions(changes) {
       if (isJobActive(get())) return;
@@ -153,8 +155,8 @@ export function createHardwareStore(dependencies: Dependencies): HardwareStore {
       if (isJobActive(get())) {
         toast.getState().showToast({ kind: 'warning', message: 'The transfer was cancelled' });
       }
-      if (get().job?.status === 'done') get().dismissJob();
       get().stopTransfer('screenLeft');
+      if (get().job?.status !== 'failed') get().dismissJob();
       get().dismissVolumeCheck();
       void get().previewOscillator(null);
     },

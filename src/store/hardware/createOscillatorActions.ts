@@ -8,6 +8,7 @@ import { CancellationError, runSlicedJob } from '../../services/jobs/runSlicedJo
 import { createSafeFileName } from '../../services/storage/fileNames';
 import type { AudioExportStore } from '../audio-export/createAudioExportStore';
 import type { PlaybackStore } from '../playback/createPlaybackStore';
+import { getExportedSampleName } from './getExportedSampleName';
 import type { HardwareStore, OscillatorActions } from './HardwareState';
 
 const PREVIEW_ID = 'oscillator';
@@ -23,6 +24,7 @@ export function createOscillatorActions(
   { playback, audioExport }: Dependencies,
 ): OscillatorActions {
   let previewController = new AbortController();
+  let isExporting = false;
 
   playback.subscribe(({ previewIds }, previous) => {
     const hasEnded = previous.previewIds.includes(PREVIEW_ID) && !previewIds.includes(PREVIEW_ID);
@@ -39,18 +41,21 @@ export function createOscillatorActions(
     async exportOscillators(sampleNumbers, moduleName) {
       const state = getState();
       const { module, synthModel, exportedSampleNumbers } = state;
-      if (!module) return;
+      if (!module || isExporting) return;
       const entries = sampleNumbers.map((sampleNumber) => {
-        const sample = module.samples[sampleNumber - 1];
-        const stem = `${formatTwoDigits(sampleNumber)} ${sample.name}`;
+        const name = getExportedSampleName(module, sampleNumber);
+        const sample = { ...module.samples[sampleNumber - 1], name };
+        const stem = `${formatTwoDigits(sampleNumber)} ${name}`;
         return { sample, fileName: createSafeFileName(stem, UNIT_FORMATS[synthModel].extension) };
       });
       const archiveName = createSafeFileName(`${moduleName} oscillators`, 'zip');
+      isExporting = true;
       const isShared = await (entries.length === 1
         ? shareResult(entries[0].fileName, UNIT_MIME_TYPE, exportUnit(entries[0].sample, state))
         : shareResult(archiveName, ZIP_MIME_TYPE, exportUnitArchive(entries, state)));
-      if (isShared)
-        setState({ exportedSampleNumbers: [...exportedSampleNumbers, ...sampleNumbers] });
+      isExporting = false;
+      if (!isShared) return;
+      setState({ exportedSampleNumbers: [...exportedSampleNumbers, ...sampleNumbers] });
     },
 
     async previewOscillator(sampleNumber) {
