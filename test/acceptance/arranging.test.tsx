@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../dev/createFakeServices';
 import { storeSettings } from '../../dev/scenarios/Scenario';
 import { parseModule } from '../../src/core/mod-format/parseModule';
+import { serializeModule } from '../../src/core/mod-format/serializeModule';
 import { getInitialTempo } from '../../src/core/mod-format/tempo';
 import { buildModule } from '../support/buildModule';
 import { openModule, readSavedBytes } from '../support/library';
@@ -54,6 +55,27 @@ describe('module properties', () => {
       await advanceTime(400);
     }
     expect(getInitialTempo(await readSavedModule()).bpm).toBe(150);
+  });
+
+  test("with Link peers, the BPM control leaves the module's BPM unchanged", async () => {
+    services = createFakeServices();
+    services.linkSession.setRemoteState({ peerCount: 1, bpm: 98 });
+    await storeSettings(services, { linkEnabled: true });
+    await openModule(buildModule(), services);
+    await pressButton('Tempo');
+    await pressButton('Decrease BPM');
+    expect(screen.getByLabelText('BPM 97')).toBeOnTheScreen();
+    expect(getInitialTempo(await readSavedModule()).bpm).toBe(125);
+  });
+
+  test('the sheet closes when a module from another app opens', async () => {
+    await openSong();
+    await pressButton('Tempo');
+    const { fileExchange } = services;
+    const bytes = serializeModule(buildModule({ name: 'Attachment' }));
+    act(() => fileExchange.receiveFiles([fileExchange.createExternalFile('song.mod', bytes)]));
+    await screen.findByRole('heading', { name: 'Attachment' });
+    expect(screen.queryByText('Module properties')).toBeNull();
   });
 
   test('a new name is saved', async () => {

@@ -122,6 +122,7 @@ describe('React commits', () => {
   test('occur only at the start and end of a fling over 30 rows', async () => {
     await openEditor();
     await pressTab('Effects');
+    await advanceTime(1000);
     expect(await countCommits(() => scrollRows(1, 4000))).toBeLessThanOrEqual(4);
     expect(getCursor()).toHaveAccessibilityValue({ text: /^Row 3\d/ });
   });
@@ -200,6 +201,27 @@ test('the sample pad writes a sample number', async () => {
   await moveCursor('nextField');
   await pressButton('02 Bass');
   expect((await readSavedRows())[0][0]).toBe('C-3 02 ···');
+});
+
+test('picking a sample plays it', async () => {
+  await openEditor();
+  await pressButton('Current sample');
+  await pressControl('radio', '02 Bass');
+  expect(services.audioEngine.isRunning).toBe(true);
+});
+
+test('the sample picker opens the Recorder on a free slot', async () => {
+  await openEditor();
+  await pressButton('Current sample');
+  await pressButton('Record a sample');
+  expect(await screen.findByText('Into slot 03')).toBeOnTheScreen();
+});
+
+test("the menu's Effect pad expands a collapsed dock", async () => {
+  await openEditor();
+  await pressButton('Hide keys');
+  await pressMenuTool('Effect pad');
+  expect(screen.getByLabelText('C Volume')).toBeOnTheScreen();
 });
 
 describe('the effect pad', () => {

@@ -1,6 +1,11 @@
 import { test } from '@playwright/test';
 
+import { createRange } from '../../src/core/common/numbers';
+import { MAX_SONG_LENGTH } from '../../src/core/mod-format/Module';
+import { serializeModule } from '../../src/core/mod-format/serializeModule';
+import { createNeonHarbour } from '../../src/core/presets/neonHarbour';
 import { tapButton, tapTab } from '../support/preview';
+import { importFiles } from '../support/previewLibrary';
 import { captureScreen, openScenario } from './capture';
 
 test('order list', async ({ page }) => {
@@ -37,6 +42,20 @@ test('order list', async ({ page }) => {
   await tapButton(page, 'Cancel');
   await tapButton(page, 'Rename');
   await captureScreen(page, 'properties-rename');
+});
+
+test('the longest song and name', async ({ page }) => {
+  const song = createNeonHarbour();
+  const orders = createRange(MAX_SONG_LENGTH).map((position) => position % song.patterns.length);
+  const name = 'Midnight Harbour Mix';
+  const buffer = Buffer.from(serializeModule({ ...song, name, orders }));
+  await openScenario(page);
+  await importFiles(page, { name: 'song.mod', mimeType: 'audio/mod', buffer });
+  await tapButton(page, name);
+  await tapTab(page, 'Order');
+  for (let step = 0; step < 101; step++) await page.keyboard.press('Alt+ArrowRight');
+  await tapButton(page, 'Add position');
+  await captureScreen(page, 'order-limit');
 });
 
 test('reference and a linked tempo', async ({ page }) => {

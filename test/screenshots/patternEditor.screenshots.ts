@@ -14,9 +14,12 @@ test('pattern editor', async ({ page }) => {
   await openScenario(page, 'demo-library', 'link-peers');
   await tapButton(page, 'Neon Harbour');
   await captureScreen(page, 'editor-stopped');
-  await tapButton(page, 'Play song');
-  await page.waitForTimeout(16_000);
+  for (let step = 0; step < 2; step++) await page.keyboard.press('Alt+ArrowRight');
+  await tapButton(page, 'Play pattern');
+  await page.waitForTimeout(2000);
   await captureScreen(page, 'editor-playing');
+  await tapMenuTool(page, 'Row 00');
+  await captureScreen(page, 'editor-follow-suspended');
   await tapButton(page, 'Stop');
   await tapMenuTool(page, 'Row 00');
   await captureSheet(page, 'Menu', 'editor-menu');
@@ -43,6 +46,8 @@ test('pattern editor', async ({ page }) => {
   await captureScreen(page, 'editor-selection');
   await captureSheet(page, 'Transpose', 'editor-transpose');
   await captureSheet(page, 'More', 'editor-selection-menu');
+  await tapButton(page, 'More');
+  await captureSheet(page, 'Change sample', 'editor-change-sample');
   await getControl(page, 'tab', 'Track').tap();
   if (!(await getControl(page, 'button', 'Fill').isVisible())) await tapButton(page, 'More');
   await captureSheet(page, 'Fill', 'editor-fill');

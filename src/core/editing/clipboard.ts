@@ -26,18 +26,18 @@ export function clearCells(pattern: Pattern, range: CellRange): Pattern {
 }
 
 /**
- * Returns the cells that a paste at `cursor` covers, clipped at the last row and channel. A whole
- * pattern keeps its channels, whichever channel the cursor is on.
+ * Returns the cells that a paste at `origin` covers, clipped at the last row and channel. A whole
+ * pattern keeps its channels, whatever `origin.channelIndex` is.
  */
 export function getPasteRange(
   item: ClipboardItem,
-  cursor: CellAddress,
+  origin: CellAddress,
   channelCount: number,
 ): CellRange {
-  const firstChannelIndex = item.kind === 'pattern' ? 0 : cursor.channelIndex;
+  const firstChannelIndex = item.kind === 'pattern' ? 0 : origin.channelIndex;
   return {
-    firstRowIndex: cursor.rowIndex,
-    lastRowIndex: Math.min(cursor.rowIndex + item.rows.length, ROW_COUNT) - 1,
+    firstRowIndex: origin.rowIndex,
+    lastRowIndex: Math.min(origin.rowIndex + item.rows.length, ROW_COUNT) - 1,
     firstChannelIndex,
     lastChannelIndex: Math.min(firstChannelIndex + item.rows[0].length, channelCount) - 1,
   };
@@ -46,10 +46,10 @@ export function getPasteRange(
 export function pasteCells(
   pattern: Pattern,
   item: ClipboardItem,
-  cursor: CellAddress,
+  origin: CellAddress,
   mode: PasteMode,
 ): Pattern {
-  const range = getPasteRange(item, cursor, pattern[0].length);
+  const range = getPasteRange(item, origin, pattern[0].length);
   return mapCells(pattern, range, (target, rowOffset, channelOffset) => {
     const source = item.rows[rowOffset][channelOffset];
     return mode === 'mix' ? mixCells(target, source) : source;

@@ -15,7 +15,7 @@ test.each([
   [4, 5, 5, 4],
   [4, 6, 0, 8],
 ])(
-  'quantising to %i rows takes row %i, tick %i to row %i',
+  'quantizing to %i rows takes row %i, tick %i to row %i',
   (rowCount, rowIndex, tick, expected) => {
     expect(quantizeAt({ rowIndex, tick }, rowCount).rowIndex).toBe(expected);
   },

@@ -5,14 +5,13 @@ import {
   applyFlowEffects,
   createSongFlow,
   getPatternIndex,
-  getTickSeconds,
 } from '../playback/SongFlow';
 
 type QuantizedRow = {
   patternIndex: number;
   rowIndex: number;
-  /** The time until playback reaches the row; negative when the row has already started. */
-  leadTimeSeconds: number;
+  /** The number of rows from the audible row to this one; 0 or less once it has started. */
+  leadRowCount: number;
 };
 
 /**
@@ -25,27 +24,21 @@ export function quantizeRow(
   quantizeRowCount: number,
   isPatternLoop: boolean,
 ): QuantizedRow {
-  const { position, patternIndex, speed, tick, bpm } = audible;
+  const { position, patternIndex } = audible;
   const roundedRowIndex = roundRowIndex(audible, quantizeRowCount);
   const loopedPatternIndex = isPatternLoop ? patternIndex : null;
-  const getSecondsUntil = (rowIndex: number): number =>
-    ((rowIndex - audible.rowIndex) * speed - tick) * getTickSeconds(bpm);
 
   for (let rowIndex = audible.rowIndex; rowIndex < roundedRowIndex; rowIndex++) {
     const flow = { ...createSongFlow(false), loopedPatternIndex, position, rowIndex };
     applyFlowEffects(flow, module);
     advanceRow(flow, module);
     if (flow.hasWrapped || flow.position !== position) {
-      const leadTimeSeconds = getSecondsUntil(rowIndex + 1);
-      return {
-        patternIndex: getPatternIndex(flow, module),
-        rowIndex: flow.rowIndex,
-        leadTimeSeconds,
-      };
+      const leadRowCount = rowIndex + 1 - audible.rowIndex;
+      return { patternIndex: getPatternIndex(flow, module), rowIndex: flow.rowIndex, leadRowCount };
     }
   }
-  const leadTimeSeconds = getSecondsUntil(roundedRowIndex);
-  return { patternIndex, rowIndex: roundedRowIndex % ROW_COUNT, leadTimeSeconds };
+  const leadRowCount = roundedRowIndex - audible.rowIndex;
+  return { patternIndex, rowIndex: roundedRowIndex % ROW_COUNT, leadRowCount };
 }
 
 /** Rounds as ProTracker does. */

@@ -1,6 +1,7 @@
 import { Effect } from '../mod-format/Effect';
 import { type Cell, EMPTY_CELL, hasEffect, type Pattern } from '../mod-format/Module';
 import { getNotePeriod, getPeriodNote, MAX_NOTE, MIN_NOTE } from '../mod-format/notes';
+import { decodeVolumeSlide, encodeVolumeSlide } from '../mod-format/volumeSlide';
 import { type CellRange, getRangeRowCount } from './cellRange';
 import { mapCells } from './cells';
 import { EditError } from './EditError';
@@ -10,7 +11,6 @@ const MIN_INTERPOLATION_ROW_COUNT = 3;
 /** Effects whose parameter is two independent digits. */
 const TWO_DIGIT_EFFECTS: readonly number[] = [Effect.Arpeggio, Effect.Vibrato, Effect.Tremolo];
 
-/** Effects whose parameter is `x0` for a slide up by x and `0y` for a slide down by y. */
 const VOLUME_SLIDE_EFFECTS: readonly number[] = [
   Effect.TonePortamentoVolumeSlide,
   Effect.VibratoVolumeSlide,
@@ -108,14 +108,9 @@ function interpolateParameter(
     return (interpolateValue(start >> 4, end >> 4) << 4) | interpolateValue(start & 0xf, end & 0xf);
   }
   if (VOLUME_SLIDE_EFFECTS.includes(effect)) {
-    const slide = interpolateValue(decodeVolumeSlide(start), decodeVolumeSlide(end));
-    return slide > 0 ? slide << 4 : Math.abs(slide);
+    return encodeVolumeSlide(interpolateValue(decodeVolumeSlide(start), decodeVolumeSlide(end)));
   }
   return interpolateValue(start, end);
-}
-
-function decodeVolumeSlide(parameter: number): number {
-  return parameter >> 4 || -(parameter & 0xf);
 }
 
 /**

@@ -4,6 +4,7 @@ export type ModuleFormatErrorCode =
   | 'truncated-header'
   | 'truncated-patterns'
   | 'compressed-file'
+  | 'apple-double'
   | 'other-tracker-format'
   | 'unsupported-channel-count'
   | 'unsupported-variant'

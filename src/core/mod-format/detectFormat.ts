@@ -27,6 +27,7 @@ const FOREIGN_SIGNATURES: readonly { offset: number; text: string; code: ModuleF
     { offset: 0, text: 'PK\x03\x04', code: 'compressed-file' },
     { offset: 0, text: '\x1f\x8b', code: 'compressed-file' },
     { offset: 2, text: '-lh', code: 'compressed-file' },
+    { offset: 0, text: '\x00\x05\x16\x07', code: 'apple-double' },
     { offset: 0, text: 'Extended Module:', code: 'other-tracker-format' },
     { offset: 0, text: 'IMPM', code: 'other-tracker-format' },
     { offset: 0, text: 'MMD', code: 'other-tracker-format' },

@@ -86,6 +86,7 @@ describe('rejects', () => {
   test.each([
     ['', 'truncated-header'],
     ['PK\x03\x04', 'compressed-file'],
+    ['\x00\x05\x16\x07', 'apple-double'],
     ['Extended Module: song', 'other-tracker-format'],
   ])('the content %j as %s', (content, code) => {
     expectErrorCode(encodeLatin1(content), code);

@@ -16,8 +16,8 @@ import { ReferenceSheet } from '../reference/ReferenceSheet';
 import { usePlayOnC64 } from '../retro-browser/usePlayOnC64';
 import { ShareSheet } from '../share/ShareSheet';
 import { HistoryButtons } from './HistoryButtons';
-import { useEditorDensity } from './useEditorDensity';
 import { useModuleDisplayName } from './useModuleDisplayName';
+import { useModuleLayout } from './useModuleLayout';
 
 type SheetName = 'menu' | 'share' | 'properties' | 'reference';
 
@@ -25,7 +25,7 @@ type SheetName = 'menu' | 'share' | 'properties' | 'reference';
 export function ModuleActions({ tab }: { tab: ModuleTab }): ReactNode {
   const navigation = useStackNavigation();
   const { isNarrow } = useLayout();
-  const isCompact = useEditorDensity() === 'compact';
+  const { isHeaderCompact } = useModuleLayout();
   const name = useModuleDisplayName();
   const { document } = useStores();
   const { saveNow } = useActions('autosave');
@@ -64,8 +64,8 @@ export function ModuleActions({ tab }: { tab: ModuleTab }): ReactNode {
   return (
     <HorizontalStack gap={0}>
       {isNarrow && tab !== 'samples' && <HistoryButtons variant="plain" />}
-      {!isCompact && <IconButton variant="plain" {...shareTool} />}
-      {!isCompact && <IconButton variant="plain" {...settingsTool} />}
+      {!isHeaderCompact && <IconButton variant="plain" {...shareTool} />}
+      {!isHeaderCompact && <IconButton variant="plain" {...settingsTool} />}
       <IconButton
         icon="ellipsis-horizontal"
         label="Menu"

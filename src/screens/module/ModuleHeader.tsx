@@ -1,35 +1,45 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { BackHeader } from '../../components/BackHeader';
 import { Button } from '../../components/Button';
-import { HorizontalStack } from '../../components/HorizontalStack';
 import { useActions, useAppStore } from '../../hooks/useAppStore';
+import { SPACING } from '../../theme/tokens';
 import { useModuleDisplayName } from './useModuleDisplayName';
+import { useModuleLayout } from './useModuleLayout';
 
-const SAVE_STATUS_LABELS = { saving: 'Saving', saved: 'Saved' };
+const SAVE_STATUS_LABELS = { saving: 'Saving', saved: 'Saved', failed: 'Not saved' };
 
 /** The module's name and save status, followed by `children`. */
 export function ModuleHeader({ children }: { children: ReactNode }): ReactNode {
+  const { hasSideDock } = useModuleLayout();
   const name = useModuleDisplayName();
   const channelCount = useAppStore('document', ({ module }) => module.channelCount);
   const saveStatus = useAppStore('autosave', (autosave) => autosave.saveStatus);
   const { saveNow } = useActions('autosave');
   const hasFailed = saveStatus === 'failed';
+  const statusLabel = SAVE_STATUS_LABELS[saveStatus];
 
   return (
     <BackHeader
       title={name}
       subtitle={
-        hasFailed ? 'Not saved' : `${channelCount} channels · ${SAVE_STATUS_LABELS[saveStatus]}`
+        hasFailed || hasSideDock ? statusLabel : `${channelCount} channels · ${statusLabel}`
       }
       subtitleColor={hasFailed ? 'danger' : 'textMuted'}
     >
-      <HorizontalStack>
-        {hasFailed && (
-          <Button label="Retry" variant="danger" shape="tool" onPress={() => void saveNow()} />
-        )}
-        {children}
-      </HorizontalStack>
+      {hasFailed && (
+        <Button
+          label="Retry"
+          variant="danger"
+          shape="tool"
+          style={styles.retry}
+          onPress={() => void saveNow()}
+        />
+      )}
+      {children}
     </BackHeader>
   );
 }
+
+const styles = StyleSheet.create({ retry: { marginHorizontal: SPACING.xs } });

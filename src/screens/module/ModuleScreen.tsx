@@ -4,10 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { type Segment, SegmentedControl } from '../../components/SegmentedControl';
 import { StackScreen } from '../../components/StackScreen';
 import { useAnimationFrames } from '../../hooks/useAnimationFrames';
-import { useActions } from '../../hooks/useAppStore';
+import { useActions, useAppStore } from '../../hooks/useAppStore';
 import { useIsDocumentPlaying } from '../../hooks/useIsDocumentPlaying';
 import { useLayout } from '../../hooks/useLayout';
 import type { ModuleTab } from '../../store/keyboard/KeyCommand';
+import { SPACING } from '../../theme/tokens';
 import { useModuleInput } from '../keyboard/useModuleInput';
 import { OrderTab } from '../order-list/OrderTab';
 import { PatternTab } from '../pattern-editor/PatternTab';
@@ -16,7 +17,7 @@ import { ModuleActions } from './ModuleActions';
 import { ModuleHeader } from './ModuleHeader';
 import { TransportBar } from './TransportBar';
 import { TransportButtons } from './TransportButtons';
-import { useEditorDensity } from './useEditorDensity';
+import { useModuleLayout } from './useModuleLayout';
 
 const TAB_SEGMENTS: readonly Segment<ModuleTab>[] = [
   { value: 'pattern', label: 'Pattern' },
@@ -24,9 +25,14 @@ const TAB_SEGMENTS: readonly Segment<ModuleTab>[] = [
   { value: 'samples', label: 'Samples' },
 ];
 
+/** Remounts for each document, so that an open sheet never acts on another module. */
 export function ModuleScreen(): ReactNode {
-  const { isNarrow, isShort } = useLayout();
-  const density = useEditorDensity();
+  return <ModuleEditor key={useAppStore('document', (document) => document.openCount)} />;
+}
+
+function ModuleEditor(): ReactNode {
+  const { isNarrow } = useLayout();
+  const { isTransportInHeader } = useModuleLayout();
   const [tab, setTab] = useState<ModuleTab>('pattern');
   const { followPlayback } = useActions('editor');
   const { saveNow } = useActions('autosave');
@@ -36,15 +42,13 @@ export function ModuleScreen(): ReactNode {
   useEffect(() => () => void saveNow(), [saveNow]);
 
   const tabs = <SegmentedControl segments={TAB_SEGMENTS} value={tab} onChange={setTab} />;
-  const isTransportInHeader = density === 'full' || isShort;
   const transportRow = isTransportInHeader ? null : <TransportBar />;
 
   return (
     <StackScreen>
       <ModuleHeader>
         {!isNarrow && tabs}
-        {density === 'full' && <TransportBar />}
-        {isShort && <TransportButtons />}
+        {isTransportInHeader && <HeaderTransport />}
         <ModuleActions tab={tab} />
       </ModuleHeader>
       {isNarrow && tabs}
@@ -58,4 +62,20 @@ export function ModuleScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ content: { flex: 1 } });
+/** A side dock holds the tempo and the Link indicator itself. */
+function HeaderTransport(): ReactNode {
+  const { hasSideDock } = useModuleLayout();
+  return (
+    <>
+      <View style={hasSideDock ? styles.fixedMargin : styles.flexibleMargin} />
+      {hasSideDock ? <TransportButtons /> : <TransportBar />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  fixedMargin: { width: SPACING.sm },
+  // Shares the header's free width with the title, whose flex is 1.
+  flexibleMargin: { flex: 0.3 },
+});

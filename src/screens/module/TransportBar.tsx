@@ -5,7 +5,7 @@ import { SPACING } from '../../theme/tokens';
 import { LinkIndicator } from './LinkIndicator';
 import { TempoReadout } from './TempoReadout';
 import { TransportButtons } from './TransportButtons';
-import { useEditorDensity } from './useEditorDensity';
+import { useModuleLayout } from './useModuleLayout';
 
 export function TransportBar(): ReactNode {
   return (
@@ -18,7 +18,7 @@ export function TransportBar(): ReactNode {
 }
 
 export function TransportStatus(): ReactNode {
-  const isCompact = useEditorDensity() === 'compact';
+  const isCompact = useModuleLayout().isHeaderCompact;
   return (
     <HorizontalStack gap={isCompact ? SPACING.xs : SPACING.sm}>
       <TempoReadout isCompact={isCompact} />

@@ -55,7 +55,7 @@ export const PositionRow = memo(function PositionRow({
         <Sortable.Handle>
           <View aria-hidden style={styles.handle}>
             <Icon name="reorder-two-outline" color="textMuted" />
-            <View style={isNarrow && styles.stackedNumber}>
+            <View style={isNarrow ? styles.stackedNumber : styles.number}>
               <AppText variant="mono" color={isCurrent ? 'accent' : 'text'} isCompact>
                 {positionText}
               </AppText>
@@ -116,8 +116,10 @@ const useStyles = createStyleHook((palette) => ({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
   },
+  // Fits three digits, so that the columns stay aligned from position 100 on.
+  number: { width: 30, marginRight: -SPACING.sm },
   stackedNumber: { width: 44, marginRight: -SPACING.md },
-  stepper: { width: 140 },
+  stepper: { width: 140, flexShrink: 1 },
   summary: {
     flex: 1,
     minWidth: TOUCH_TARGET_SIZE,

@@ -8,6 +8,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { SPACING } from '../../theme/tokens';
 import { HistoryButtons } from '../module/HistoryButtons';
 import { TransportStatus } from '../module/TransportBar';
+import { useModuleLayout } from '../module/useModuleLayout';
 import { OrderStrip } from '../order-list/OrderStrip';
 import { InputDock } from './dock/InputDock';
 import { FollowButton, ResumeFollowButton } from './FollowButton';
@@ -22,7 +23,7 @@ const ORDER_STRIP_MIN_LANDSCAPE_HEIGHT = 385;
 const SIDE_DOCK_WIDTH = 344;
 
 export function PatternTab({ transportRow }: { transportRow: ReactNode }): ReactNode {
-  const { isShort } = useLayout();
+  const { hasSideDock } = useModuleLayout();
   const isPlaying = useIsDocumentPlaying();
   const isFollowing = useAppStore('editor', (editor) => editor.isFollowing);
   const [isScrolling, setIsScrolling] = useState(false);
@@ -30,7 +31,7 @@ export function PatternTab({ transportRow }: { transportRow: ReactNode }): React
 
   return (
     <CursorMotionContext value={isScrolling || (isPlaying && isFollowing)}>
-      {isShort ? (
+      {hasSideDock ? (
         <SideBySideLayout grid={grid} />
       ) : (
         <StackedLayout grid={grid} transportRow={transportRow} />
@@ -101,5 +102,5 @@ function SideBySideLayout({ grid }: { grid: ReactNode }): ReactNode {
 const styles = StyleSheet.create({
   column: { flex: 1, gap: SPACING.sm },
   row: { flex: 1, flexDirection: 'row', gap: SPACING.sm },
-  sideDock: { width: SIDE_DOCK_WIDTH, justifyContent: 'space-between' },
+  sideDock: { width: SIDE_DOCK_WIDTH, gap: 6 },
 });

@@ -85,21 +85,28 @@ export type NoteCommands = {
    */
   pressNote(note: number, options?: NoteOptions): void;
   releaseNote(note: number): void;
+  /** Writes `C00` to the cell that a note would go to, whether or not `isRecording`. */
+  enterNoteOff(): void;
 };
 
-/** Edits at the cursor. Consecutive edits with the same `mergeKey` are one undo step. */
+export type AuditionCommands = {
+  /** Selects the sample and previews its start at C-3. */
+  auditionSample(sampleNumber: number): void;
+};
+
+/** Edits at the cursor. */
 export type CellCommands = {
   /** Writes 1..31 and makes it the current sample. The cursor stays. */
   setCellSample(sampleNumber: number): void;
   /** The cursor stays. */
-  setCellEffect(effect: number, parameter: number, mergeKey?: unknown): void;
+  setCellEffect(effect: number, parameter: number): void;
+  /** Like `setCellEffect`; consecutive calls for one cell, or while following, are one undo step. */
+  adjustCellEffect(effect: number, parameter: number): void;
   /**
    * Writes `digit`, 0..15, under the cursor; a sample number takes 0..9. `down` then advances by
    * the edit step. `right` goes to the next digit, and after the last to the first, one step down.
    */
   enterDigit(digit: number, direction: 'down' | 'right'): void;
-  /** Writes `C00`, then advances by the edit step. */
-  enterNoteOff(): void;
   /** Clears `field`, by default the cursor's, then advances. A note takes its sample with it. */
   clearField(field?: CursorField): void;
   /** Clears the whole cell, then advances. */
@@ -115,7 +122,10 @@ export type CellCommands = {
 export type SelectionCommands = {
   /** Selects the cells between two opposite corners, which are clamped to the pattern. */
   setSelection(corner: CellAddress, oppositeCorner: CellAddress): void;
-  /** Selects four rows from the cursor, the cursor's track, or the pattern. */
+  /**
+   * Selects four rows from the cursor or whole tracks, in the selected channels or else the
+   * cursor's, or selects the pattern. A selection that is already of `kind` stays.
+   */
   selectRange(kind: RangeKind): void;
   /** Moves the cursor without wrapping, and the selection's corner with it. */
   extendSelection(rowCount: number, channelCount: number): void;
@@ -128,7 +138,7 @@ export type BlockCommands = {
   copySelection(): void;
   /** Empties the cells and leaves the clipboard as it is. */
   eraseSelection(): void;
-  /** Pastes at the cursor. `mode` defaults to `overwrite`. */
+  /** Pastes from the top left cell. `mode` defaults to `overwrite`. */
   pasteClipboard(mode?: PasteMode): void;
   /** With `sampleNumber`, only the notes of that sample change. */
   transposeSelection(semitoneCount: number, sampleNumber?: number): void;
@@ -141,7 +151,7 @@ export type BlockCommands = {
 
 /** A command that inserts or moves a position makes it the current one. */
 export type OrderCommands = {
-  /** Inserts a position with a new, empty pattern after `position`. */
+  /** Inserts a position with a new, empty pattern after `position`, and goes to its row 0. */
   insertNewPattern(position: number): void;
   /** Inserts a position with the same pattern after `position`. */
   repeatPosition(position: number): void;
@@ -160,7 +170,7 @@ export type ModuleCommands = {
   renameModule(name: string): void;
   /** Returns false, after a toast, when row 0 has no free effect column. */
   setTempo(changes: Partial<Tempo>, mergeKey?: unknown): boolean;
-  /** Drops the cells of removed channels without asking. */
+  /** Drops the cells of removed channels without confirmation. Consecutive calls are one undo step. */
   setChannelCount(channelCount: ChannelCount): void;
   undoEdit(): void;
   redoEdit(): void;
@@ -181,6 +191,7 @@ export type EditorState = EditorValues &
   OptionCommands &
   CursorCommands &
   NoteCommands &
+  AuditionCommands &
   CellCommands &
   SelectionCommands &
   BlockCommands &

@@ -1,28 +1,22 @@
 import { buildModule } from '../../../test/support/buildModule';
 import { createEditorStores } from '../../../test/support/createEditorStores';
-import { buildRange } from '../../../test/support/patternText';
-
-test('extending a selection back past its anchor selects the other side', () => {
-  const { editor, getState } = createEditorStores();
-  editor.setCursor({ rowIndex: 4 });
-  editor.extendSelection(2, 1);
-  editor.extendSelection(-5, 0);
-  expect(getState().selection).toEqual(buildRange(1, 4, 1));
-});
-
-test('corners outside the pattern are clamped', () => {
-  const { editor, getState } = createEditorStores();
-  editor.setSelection({ rowIndex: 70, channelIndex: 9 }, { rowIndex: 60, channelIndex: -1 });
-  expect(getState().selection).toEqual(buildRange(60, 63, 3));
-});
 
 test('cut and paste move the selected rows', () => {
   const { editor, getRows } = createEditorStores({ patterns: [{ 1: 'C-3 01 C40', 4: 'D-3' }] });
   editor.selectRange('rows');
   editor.cutSelection();
+  editor.clearSelection();
   editor.setCursor({ rowIndex: 16, channelIndex: 1 });
   editor.pasteClipboard();
   expect(getRows()).toEqual({ 4: 'D-3', 17: '| C-3 01 C40' });
+});
+
+test('a paste starts at the top left of the selection', () => {
+  const { editor, getRows } = createEditorStores({ patterns: [{ 0: 'C-3' }] });
+  editor.copySelection();
+  editor.setSelection({ rowIndex: 12, channelIndex: 2 }, { rowIndex: 8, channelIndex: 1 });
+  editor.pasteClipboard();
+  expect(getRows()).toEqual({ 0: 'C-3', 8: '| C-3' });
 });
 
 test('a pattern is pasted into another module, and the toast says what was clipped', () => {

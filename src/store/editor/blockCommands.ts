@@ -82,15 +82,17 @@ export function createBlockCommands(context: EditorContext): BlockCommands {
       editBlock(clearCells, `${describeItem(copyTargetRange())} cleared`, 'Nothing to clear');
     },
     pasteClipboard(mode = 'overwrite') {
-      const { clipboard, cursor } = get();
+      const { clipboard } = get();
       if (!clipboard) {
         const detail = 'Select some rows, then cut or copy them.';
         toast.getState().showToast({ kind: 'info', message: 'Nothing to paste', detail });
         return;
       }
-      const range = getPasteRange(clipboard, cursor, getModule(context).channelCount);
+      const { firstRowIndex, firstChannelIndex } = getTargetRange(context);
+      const origin = { rowIndex: firstRowIndex, channelIndex: firstChannelIndex };
+      const range = getPasteRange(clipboard, origin, getModule(context).channelCount);
       editBlock(
-        (pattern) => pasteCells(pattern, clipboard, cursor, mode),
+        (pattern) => pasteCells(pattern, clipboard, origin, mode),
         describePaste(clipboard, range),
       );
     },

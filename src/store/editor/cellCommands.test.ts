@@ -36,17 +36,20 @@ test('an effect is written while Record is off', () => {
   expect(getRows()).toEqual({ 0: '--- -- C20' });
 });
 
-test('a slider drag is one undo step', () => {
-  const { editor, getRows } = createEditorWith({ 0: 'C-3 01' });
-  [1, 2, 3].forEach((parameter) => editor.setCellEffect(0xc, parameter, 'drag'));
+test('adjustments of one cell are one undo step', () => {
+  const { editor, getRows } = createEditorWith({ 0: 'C-3 01 C20' });
+  [1, 2, 3].forEach((parameter) => editor.adjustCellEffect(0xc, parameter));
   editor.undoEdit();
-  expect(getRows()).toEqual({ 0: 'C-3 01' });
+  expect(getRows()).toEqual({ 0: 'C-3 01 C20' });
 });
 
-test('note off replaces the cell with C00', () => {
-  const { editor, getRows } = createEditorWith({ 0: 'C-3 01 037' });
-  editor.enterNoteOff();
-  expect(getRows()).toEqual({ 0: '--- -- C00' });
+test('an adjustment of another cell is another undo step', () => {
+  const { editor, getRows } = createEditorStores();
+  editor.adjustCellEffect(0xc, 1);
+  editor.moveCursorByRows(1);
+  editor.adjustCellEffect(0xc, 2);
+  editor.undoEdit();
+  expect(getRows()).toEqual({ 0: '--- -- C01' });
 });
 
 test.each([

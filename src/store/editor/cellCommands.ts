@@ -1,11 +1,11 @@
 import { createCellRange } from '../../core/editing/cellRange';
-import { mapCells, NO_EFFECT, NOTE_OFF_CELL, updateCell } from '../../core/editing/cells';
+import { mapCells, NO_EFFECT, updateCell } from '../../core/editing/cells';
 import { setEffectDigit, setSampleDigit } from '../../core/editing/digits';
 import { shiftRows } from '../../core/editing/transforms';
 import { type Cell, EMPTY_CELL, ROW_COUNT } from '../../core/mod-format/Module';
 import { commitPatternEdit, type EditOptions } from './commitEdit';
 import { advanceCursor, findDigitStopIndex } from './cursorCommands';
-import { type EditorContext, getModule } from './EditorContext';
+import { type EditorContext, getModule, isFollowingPlayback } from './EditorContext';
 import type { CellCommands, CursorField, RowScope } from './EditorState';
 
 const CLEARED_VALUES_BY_FIELD: Record<CursorField, Partial<Cell>> = {
@@ -46,7 +46,13 @@ export function createCellCommands(context: EditorContext): CellCommands {
       get().selectSample(sampleNumber);
       writeFields({ sampleNumber: get().sampleNumber });
     },
-    setCellEffect(effect, parameter, mergeKey) {
+    setCellEffect(effect, parameter) {
+      writeFields({ effect, parameter }, { mayChangeTempo: true });
+    },
+    adjustCellEffect(effect, parameter) {
+      const { patternIndex, cursor } = get();
+      const row = isFollowingPlayback(context) ? 'live' : `${patternIndex}:${cursor.rowIndex}`;
+      const mergeKey = `effect of row ${row}, channel ${cursor.channelIndex}`;
       writeFields({ effect, parameter }, { mergeKey, mayChangeTempo: true });
     },
     enterDigit(digit, direction) {
@@ -62,9 +68,6 @@ export function createCellCommands(context: EditorContext): CellCommands {
       if (!isAccepted) return;
       if (direction === 'right') moveToNextDigit();
       else advanceCursor(context);
-    },
-    enterNoteOff() {
-      if (writeFields(NOTE_OFF_CELL)) advanceCursor(context);
     },
     clearField(field = get().cursor.field) {
       writeFields(CLEARED_VALUES_BY_FIELD[field], { mayChangeTempo: true });

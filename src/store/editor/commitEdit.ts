@@ -11,8 +11,8 @@ export type EditOptions = {
   /** Consecutive edits with the same key are one undo step. */
   mergeKey?: unknown;
   /**
-   * Starts again from the module before the edits with `mergeKey`, so that the values a stepper
-   * passes on its way leave no trace.
+   * Applies the edit to the module from before the edits with `mergeKey`, so that a stepper's
+   * intermediate values have no side effects.
    */
   isRevision?: boolean;
   /** The user addressed the effect column itself, so a removed `Fxx` is not restored. */

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Module } from '../../core/mod-format/Module';
 import { BASE_NOTE } from '../../core/mod-format/notes';
 import type { DocumentState } from '../document/createDocumentStore';
+import { createAuditionCommands } from './auditionCommands';
 import { createBlockCommands } from './blockCommands';
 import { createCellCommands } from './cellCommands';
 import { dismissUndoToast } from './commitEdit';
@@ -18,7 +19,7 @@ import { createTransportCommands } from './transportCommands';
 
 export type EditorStore = StoreApi<EditorState>;
 
-/** These carry over from one module to the next. */
+/** These values persist when another module opens. */
 const INITIAL_OPTIONS = {
   editStep: 1,
   octave: MAX_OCTAVE,
@@ -45,7 +46,7 @@ function getInitialDocumentValues({ module, isNewModule }: DocumentState): Docum
 }
 
 /** Keeps position, pattern, cursor and selection inside a module whose structure has changed. */
-function fitToModule(
+function clampToModule(
   values: EditorValues,
   module: Module,
   previousModule: Module,
@@ -82,7 +83,7 @@ export function createEditorStore(dependencies: EditorDependencies): EditorStore
       if (state.openCount !== previousState.openCount) {
         set(getInitialDocumentValues(state));
       } else if (!hasSameStructure(state.module, previousState.module)) {
-        set(fitToModule(get(), state.module, previousState.module));
+        set(clampToModule(get(), state.module, previousState.module));
       }
     });
 
@@ -92,6 +93,7 @@ export function createEditorStore(dependencies: EditorDependencies): EditorStore
       ...createOptionCommands(context),
       ...createCursorCommands(context),
       ...createNoteCommands(context),
+      ...createAuditionCommands(context),
       ...createCellCommands(context),
       ...createSelectionCommands(context),
       ...createBlockCommands(context),

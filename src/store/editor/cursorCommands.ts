@@ -82,8 +82,9 @@ export function createCursorCommands(context: EditorContext): CursorCommands {
       const patternIndex = clampNumber(requestedIndex, 0, patterns.length - 1);
       if (patternIndex === get().patternIndex) return;
       suspendFollowing(context);
-      const isElsewhere = orders[get().position] !== patternIndex && orders.includes(patternIndex);
-      set({ patternIndex, position: isElsewhere ? orders.indexOf(patternIndex) : get().position });
+      const { position } = get();
+      const isAtOtherPosition = orders[position] !== patternIndex && orders.includes(patternIndex);
+      set({ patternIndex, position: isAtOtherPosition ? orders.indexOf(patternIndex) : position });
     },
   };
 }

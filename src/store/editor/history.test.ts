@@ -37,6 +37,13 @@ test('an edit that changes nothing is no step', () => {
   expect(stores.document.getState().songHistory.undoStack).toEqual([]);
 });
 
+test('consecutive channel count changes are one step', () => {
+  const { editor, getModule } = createEditorStores();
+  [8, 4, 8, 6].forEach((channelCount) => editor.setChannelCount(channelCount));
+  editor.undoEdit();
+  expect(getModule().channelCount).toBe(4);
+});
+
 test('undo shows the pattern that it changes', () => {
   const { editor, getState } = createEditorStores({ patterns: [{}, {}] });
   editor.enterNoteOff();
@@ -54,7 +61,7 @@ test('undoing a note keeps a sample that was recorded later', () => {
   expect(getModule().samples[1]).toBe(sample);
 });
 
-test("a toast's Undo goes away with the next edit, which it would undo instead", () => {
+test("a toast's Undo is dismissed by the next edit, which it would undo instead", () => {
   const { editor, getToast } = createEditorStores({ patterns: [{}, {}] });
   editor.deletePosition(1);
   editor.enterNoteOff();
@@ -89,6 +96,7 @@ describe('any sequence of up to 50 edits', () => {
     generateCall('pressNote', fc.nat(127)),
     generateCall('setCellSample', generateInteger(1, 31)),
     generateCall('setCellEffect', fc.nat(15), fc.nat(255)),
+    generateCall('adjustCellEffect', fc.nat(15), fc.nat(255)),
     generateCall('enterDigit', fc.nat(15), fc.constantFrom('down', 'right')),
     generateCall('enterNoteOff'),
     generateCall('clearField'),

@@ -35,7 +35,9 @@ export function createModuleCommands(context: EditorContext): ModuleCommands {
     },
     setChannelCount(channelCount) {
       const resultMessage = `Changed to ${channelCount} channels`;
-      commitEdit(context, (module) => resizeChannels(module, channelCount), { resultMessage });
+      // Each change copies every row of the module, so a series keeps only its first snapshot.
+      const options = { resultMessage, mergeKey: 'channel count' };
+      commitEdit(context, (module) => resizeChannels(module, channelCount), options);
     },
     undoEdit: () => stepHistory(document.getState().undoSongEdit),
     redoEdit: () => stepHistory(document.getState().redoSongEdit),

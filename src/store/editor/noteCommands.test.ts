@@ -59,6 +59,12 @@ describe('step entry', () => {
   );
 });
 
+test('a note-off replaces the cell with C00', () => {
+  const { editor, getRows } = createEditorStores({ patterns: [{ 0: 'C-3 01 037' }] });
+  editor.enterNoteOff();
+  expect(getRows()).toEqual({ 0: '--- -- C00' });
+});
+
 describe('notes played together', () => {
   test('spread over adjacent channels and advance once', () => {
     const { editor, getRows, getState } = createEditorStores();
@@ -162,13 +168,41 @@ describe('live recording', () => {
     expect(getRecordedRows()).toEqual([4]);
   });
 
-  test('leaves a note that rounds well ahead to playback, so that it sounds once', async () => {
-    const { editor, waitForRow, getPreviewCount, getRecordedRows } = await startRecording();
+  test.each([
+    [4.1, 0],
+    [7.2, 0],
+    [7.95, 0],
+    [4.1, 250],
+    [6.1, 250],
+  ])(
+    'a note quantized from row %d to 8 sounds once with %i ms of output latency',
+    async (row, latencyMs) => {
+      const { stores, editor, waitForRow, getPreviewCount } = await startRecording(latencyMs);
+      editor.setQuantizeRowCount(8);
+      await waitForRow(row);
+      editor.pressNote(C3);
+      await waitForRow(9);
+      const [channelPoints] = stores.playback.getState().getScopePoints(1);
+      expect(getPreviewCount() + channelPoints.length).toBe(1);
+    },
+  );
+
+  test('a note-off is quantized like a note', async () => {
+    const { editor, waitForRow, getRows } = await startRecording();
     editor.setQuantizeRowCount(4);
-    await waitForRow(2.1);
-    editor.pressNote(C3);
-    expect(getRecordedRows()).toEqual([4]);
-    expect(getPreviewCount()).toBe(0);
+    await waitForRow(3.2);
+    editor.enterNoteOff();
+    expect(getRows()[4]).toBe('--- -- C00');
+  });
+
+  test("a note-off is part of the recording's undo step", async () => {
+    const { editor, playNote, waitForRow, getRecordedRows } = await startRecording();
+    await waitForRow(1.2);
+    playNote(C3);
+    await waitForRow(2.2);
+    editor.enterNoteOff();
+    editor.undoEdit();
+    expect(getRecordedRows()).toEqual([]);
   });
 
   test('each recording is one undo step', async () => {

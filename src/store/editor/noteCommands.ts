@@ -1,25 +1,21 @@
 import { getChordNotes } from '../../core/editing/autoChord';
 import type { CellAddress } from '../../core/editing/cellRange';
-import { updatePattern } from '../../core/editing/cells';
-import { quantizeRow } from '../../core/editing/quantize';
+import { NOTE_OFF_CELL, updateCell, updatePattern } from '../../core/editing/cells';
 import { type NoteEntry, writeNotes } from '../../core/editing/writeNotes';
-import { MAX_VOLUME, type Module } from '../../core/mod-format/Module';
+import { MAX_VOLUME, type Module, type Pattern } from '../../core/mod-format/Module';
 import { shiftNoteIntoRange } from '../../core/mod-format/notes';
 import { commitEdit } from './commitEdit';
 import { advanceCursor } from './cursorCommands';
 import { type EditorContext, getModule } from './EditorContext';
 import type { NoteCommands } from './EditorState';
-import { getFollowedPosition } from './transportCommands';
+import { findLiveRow } from './liveRecording';
 
 const MAX_VELOCITY = 127;
 
-/** A key that goes down this soon after another that is still held belongs to the same chord. */
+/** The maximum interval between two held notes of the same chord. */
 const CHORD_WINDOW_MS = 60;
 
-/** An edit reaches the output in time when its row starts at least this much later. */
-const MIN_EDIT_LEAD_TIME_SECONDS = 0.12;
-
-/** Where the next note is written. */
+/** The cell that the next note is written to. */
 type NoteTarget = CellAddress & {
   patternIndex: number;
   mergeKey: symbol;
@@ -40,21 +36,17 @@ export function createNoteCommands(context: EditorContext): NoteCommands {
     recordingKey = Symbol('recording');
   }
 
-  function findTarget(timeMs: number): NoteTarget {
-    const { cursor, patternIndex, quantizeRowCount } = get();
-    const audible = getFollowedPosition(context, timeMs);
-    if (!audible) {
-      return { ...cursor, patternIndex, mergeKey: Symbol('chord'), isAheadOfPlayback: false };
-    }
-    const isPatternLoop = playback.getState().mode === 'pattern';
-    const row = quantizeRow(getModule(context), audible, quantizeRowCount, isPatternLoop);
-    return {
-      patternIndex: row.patternIndex,
-      rowIndex: row.rowIndex,
-      channelIndex: cursor.channelIndex,
-      mergeKey: recordingKey,
-      isAheadOfPlayback: row.leadTimeSeconds >= MIN_EDIT_LEAD_TIME_SECONDS,
-    };
+  function findTarget(timeMs?: number): NoteTarget {
+    const { cursor, patternIndex } = get();
+    const liveRow = findLiveRow(context, timeMs);
+    return liveRow
+      ? { ...liveRow, channelIndex: cursor.channelIndex, mergeKey: recordingKey }
+      : { ...cursor, patternIndex, mergeKey: Symbol('chord'), isAheadOfPlayback: false };
+  }
+
+  function commitAtTarget(target: NoteTarget, edit: (pattern: Pattern) => Pattern): boolean {
+    const { patternIndex, mergeKey } = target;
+    return commitEdit(context, (module) => updatePattern(module, patternIndex, edit), { mergeKey });
   }
 
   /** Returns the next cell of the chord that is being played, if there is one. */
@@ -70,14 +62,7 @@ export function createNoteCommands(context: EditorContext): NoteCommands {
       toast.getState().showToast({ kind: 'info', message: 'No channel left for that note' });
       return target;
     }
-    commitEdit(
-      context,
-      (module) =>
-        updatePattern(module, target.patternIndex, (pattern) =>
-          writeNotes(pattern, target, entries),
-        ),
-      { mergeKey: target.mergeKey },
-    );
+    commitAtTarget(target, (pattern) => writeNotes(pattern, target, entries));
     const nextTarget = { ...target, channelIndex: target.channelIndex + entries.length };
     latestEntry = { note, timeMs, module: getModule(context), nextTarget };
     if (!chordTarget) advanceCursor(context);
@@ -128,5 +113,12 @@ export function createNoteCommands(context: EditorContext): NoteCommands {
       set({ lastNote: rootNote });
     },
     releaseNote,
+    enterNoteOff() {
+      const target = findTarget();
+      const isAccepted = commitAtTarget(target, (pattern) =>
+        updateCell(pattern, target, NOTE_OFF_CELL),
+      );
+      if (isAccepted) advanceCursor(context);
+    },
   };
 }

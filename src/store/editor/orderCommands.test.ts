@@ -7,6 +7,13 @@ test('a new pattern is inserted after the position and becomes current', () => {
   expect(getState()).toMatchObject({ position: 1, patternIndex: 2 });
 });
 
+test('a new pattern starts with the cursor on row 0', () => {
+  const { editor, getState } = createEditorStores();
+  editor.setCursor({ rowIndex: 40 });
+  editor.insertNewPattern(0);
+  expect(getState().cursor.rowIndex).toBe(0);
+});
+
 test('editing a copy leaves the original pattern as it is', () => {
   const { editor, getRows } = createEditorStores({ patterns: [{ 0: 'C-3', 1: 'D-3' }] });
   editor.copyToNewPattern(0);

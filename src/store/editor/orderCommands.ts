@@ -21,17 +21,22 @@ export function createOrderCommands(context: EditorContext): OrderCommands {
     edit: (module: Module) => Module,
     resultPosition: number,
     options?: EditOptions,
-  ): void {
-    if (!commitEdit(context, edit, options)) return;
+  ): boolean {
+    if (!commitEdit(context, edit, options)) return false;
     // Selecting a position would otherwise make playback jump there.
     suspendFollowing(context);
     get().selectPosition(resultPosition);
+    return true;
   }
 
   return {
     insertNewPattern(position) {
       const pattern = createEmptyPattern(getModule(context).channelCount);
-      editOrders((module) => insertPattern(module, position + 1, pattern), position + 1);
+      const isAccepted = editOrders(
+        (module) => insertPattern(module, position + 1, pattern),
+        position + 1,
+      );
+      if (isAccepted) get().setCursor({ rowIndex: 0 });
     },
     repeatPosition(position) {
       editOrders(

@@ -4,6 +4,7 @@ import {
   type CellRange,
   createCellRange,
   createTrackRange,
+  getRangeKind,
 } from '../../core/editing/cellRange';
 import { ROW_COUNT } from '../../core/mod-format/Module';
 import { suspendFollowing } from './cursorCommands';
@@ -53,18 +54,24 @@ export function createSelectionCommands(context: EditorContext): SelectionComman
   return {
     setSelection,
     selectRange(kind) {
-      const { rowIndex } = get().cursor;
+      const { cursor, selection } = get();
+      const { channelCount } = getModule(context);
+      const selectedKind = selection && getRangeKind(selection, channelCount);
+      if (kind === selectedKind) return;
+
       const { firstChannelIndex, lastChannelIndex } = getTargetRange(context);
-      if (kind === 'pattern') {
-        selectCells(createTrackRange(0, getModule(context).channelCount - 1));
-      } else if (kind === 'track') {
-        const { channelIndex } = get().cursor;
-        selectCells(createTrackRange(channelIndex));
-      } else {
+      if (kind === 'rows') {
+        const lastRowIndex = cursor.rowIndex + INITIAL_SELECTION_ROW_COUNT - 1;
         setSelection(
-          { rowIndex, channelIndex: firstChannelIndex },
-          { rowIndex: rowIndex + INITIAL_SELECTION_ROW_COUNT - 1, channelIndex: lastChannelIndex },
+          { rowIndex: cursor.rowIndex, channelIndex: firstChannelIndex },
+          { rowIndex: lastRowIndex, channelIndex: lastChannelIndex },
         );
+      } else if (kind === 'pattern') {
+        selectCells(createTrackRange(0, channelCount - 1));
+      } else {
+        const tracks = createTrackRange(firstChannelIndex, lastChannelIndex);
+        const hasAllChannels = getRangeKind(tracks, channelCount) === 'pattern';
+        selectCells(hasAllChannels ? createTrackRange(cursor.channelIndex) : tracks);
       }
     },
     extendSelection(rowCount, channelCount) {

@@ -120,6 +120,11 @@ test.each(['order', 'samples', null])('pattern shortcuts do nothing on tab %s', 
 test.each([
   ['tablet', 'a block', 'Shift+ArrowDown Primary+KeyC Tab ArrowUp Primary+KeyV'],
   ['tablet', 'a track', 'Primary+KeyA Primary+KeyC Tab Primary+KeyV'],
+  [
+    'tablet',
+    'over a selected track',
+    'Primary+KeyA Primary+KeyC Tab End Primary+KeyA Primary+KeyV',
+  ],
   ['protracker', 'a block', 'Primary+KeyB ArrowDown Primary+KeyC Tab F6 Primary+KeyP'],
   ['protracker', 'a track from any row', 'F8 Shift+F4 Tab Shift+F5'],
 ])('the %s layout copies %s', (layout, _, shortcuts) => {

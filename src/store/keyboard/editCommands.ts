@@ -6,10 +6,17 @@ import type { KeyAction, KeyCommand } from './KeyCommand';
 
 const DIGIT_KEY_COUNT = 10;
 
-/** Cut and copy end the selection, so that the arrow keys move on to the paste target. */
-function createCutAndCopyActions(kind?: RangeKind): KeyAction[] {
-  return (['cutSelection', 'copySelection'] as const).map((commandName) => (editor) => {
-    if (kind) editor.selectRange(kind);
+/**
+ * Returns cut, copy and paste for the cursor's track or pattern or, without `kind`, the selection.
+ * Each ends the selection, so that the arrow keys move the cursor again.
+ */
+function createClipboardActions(kind?: RangeKind): KeyAction[] {
+  const commandNames = ['cutSelection', 'copySelection', 'pasteClipboard'] as const;
+  return commandNames.map((commandName) => (editor) => {
+    if (kind) {
+      editor.clearSelection();
+      editor.selectRange(kind);
+    }
     editor[commandName]();
     editor.clearSelection();
   });
@@ -20,12 +27,6 @@ function createTransposeActions(semitoneCount: number): KeyAction[] {
     (count) => (editor) => editor.transposeSelection(count),
   );
 }
-
-const pasteFromFirstRow: KeyAction = (editor) => {
-  editor.setCursor({ rowIndex: 0 });
-  editor.pasteClipboard();
-  editor.setCursor(editor.cursor);
-};
 
 const selectTrackThenPattern: KeyAction = ({ selection, selectRange }) =>
   selectRange(selection && getRangeRowCount(selection) === ROW_COUNT ? 'pattern' : 'track');
@@ -72,17 +73,11 @@ export const BLOCK_COMMANDS = {
   selectAll: { label: 'Select track; again for the pattern', actions: [selectTrackThenPattern] },
   markBlock: { label: 'Mark a block, or stop marking', actions: [toggleBlockMark] },
   clearSelection: { label: 'Deselect', actions: [(editor) => editor.clearSelection()] },
-  transferBlock: {
-    label: 'Cut, copy, paste',
-    actions: [...createCutAndCopyActions(), (editor) => editor.pasteClipboard()],
-  },
-  transferTrack: {
-    label: 'Cut, copy, paste track',
-    actions: [...createCutAndCopyActions('track'), pasteFromFirstRow],
-  },
+  transferBlock: { label: 'Cut, copy, paste', actions: createClipboardActions() },
+  transferTrack: { label: 'Cut, copy, paste track', actions: createClipboardActions('track') },
   transferPattern: {
     label: 'Cut, copy, paste pattern',
-    actions: [...createCutAndCopyActions('pattern'), pasteFromFirstRow],
+    actions: createClipboardActions('pattern'),
   },
   mixPaste: { label: 'Mix-paste', actions: [(editor) => editor.pasteClipboard('mix')] },
   transposeSemitone: { label: 'Semitone down, up', actions: createTransposeActions(1) },

@@ -8,6 +8,7 @@ import { useActions, useAppStore } from '../../../hooks/useAppStore';
 import { createStyleHook } from '../../../theme/createStyleHook';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../../theme/tokens';
 import { SamplePickerSheet } from '../samples/SamplePickerSheet';
+import { useRecordNewSample } from '../samples/useRecordNewSample';
 import { EntryModeLabel } from './EntryModeLabel';
 
 export function CurrentSampleButton(): ReactNode {
@@ -16,7 +17,8 @@ export function CurrentSampleButton(): ReactNode {
   const label = useAppStore('document', ({ module }) =>
     getSampleLabel(module.samples[sampleNumber - 1]),
   );
-  const { selectSample } = useActions('editor');
+  const { auditionSample } = useActions('editor');
+  const recordNewSample = useRecordNewSample();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   return (
@@ -39,7 +41,8 @@ export function CurrentSampleButton(): ReactNode {
         <SamplePickerSheet
           title="Sample"
           subtitle="The sound that the keys play"
-          onSelect={selectSample}
+          onSelect={auditionSample}
+          onRecord={recordNewSample}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

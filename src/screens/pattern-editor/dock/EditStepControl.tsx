@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
 
-import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { Stepper } from '../../../components/Stepper';
 import { TileGrid } from '../../../components/TileGrid';
@@ -9,6 +8,7 @@ import { useActions, useAppStore } from '../../../hooks/useAppStore';
 import { useLayout } from '../../../hooks/useLayout';
 import { MAX_EDIT_STEP } from '../../../store/editor/EditorState';
 import { PadKey } from './PadKey';
+import { ValueButton } from './ValueButton';
 
 export function EditStepControl(): ReactNode {
   const { isWide } = useLayout();
@@ -16,7 +16,7 @@ export function EditStepControl(): ReactNode {
   const { setEditStep } = useActions('editor');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  function pickEditStep(rowCount: number): void {
+  function selectEditStep(rowCount: number): void {
     setIsSheetOpen(false);
     setEditStep(rowCount);
   }
@@ -33,7 +33,7 @@ export function EditStepControl(): ReactNode {
     );
   return (
     <>
-      <Button label={`Step ${editStep}`} shape="tool" onPress={() => setIsSheetOpen(true)} />
+      <ValueButton label={`Step ${editStep}`} onPress={() => setIsSheetOpen(true)} />
       {isSheetOpen && (
         <Sheet
           title="Edit step"
@@ -47,7 +47,7 @@ export function EditStepControl(): ReactNode {
                 symbol={String(rowCount)}
                 color="text"
                 isSelected={rowCount === editStep}
-                onPress={() => pickEditStep(rowCount)}
+                onPress={() => selectEditStep(rowCount)}
               />
             ))}
           </TileGrid>

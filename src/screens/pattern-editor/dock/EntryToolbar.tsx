@@ -58,4 +58,4 @@ function RegularTools(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({ fill: { flex: 1, minWidth: 84 } });

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { type Segment, SegmentedControl } from '../../../components/SegmentedControl';
-import { useActions, useAppStore } from '../../../hooks/useAppStore';
+import { useAppStore } from '../../../hooks/useAppStore';
 import type { CursorField } from '../../../store/editor/EditorState';
+import { useShowPad } from './useShowPad';
 
 const SEGMENTS: readonly Segment<CursorField>[] = [
   { value: 'note', label: 'Notes' },
@@ -11,12 +12,6 @@ const SEGMENTS: readonly Segment<CursorField>[] = [
 
 export function FieldTabs(): ReactNode {
   const cursorField = useAppStore('editor', (editor) => editor.cursor.field);
-  const { setCursor } = useActions('editor');
-  return (
-    <SegmentedControl
-      segments={SEGMENTS}
-      value={cursorField}
-      onChange={(field) => setCursor({ field })}
-    />
-  );
+  const showPad = useShowPad();
+  return <SegmentedControl segments={SEGMENTS} value={cursorField} onChange={showPad} />;
 }

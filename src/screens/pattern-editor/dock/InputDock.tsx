@@ -3,30 +3,34 @@ import { StyleSheet, View } from 'react-native';
 
 import { Piano } from '../../../components/piano/Piano';
 import { useActions, useAppStore } from '../../../hooks/useAppStore';
+import { useLayout } from '../../../hooks/useLayout';
 import { SPACING } from '../../../theme/tokens';
-import { type EditorDensity, useEditorDensity } from '../../module/useEditorDensity';
+import { useEditorDensity } from '../../module/useEditorDensity';
+import { useModuleLayout } from '../../module/useModuleLayout';
 import { EffectPad } from '../effects/EffectPad';
 import { SelectionToolbar } from '../selection/SelectionToolbar';
 import { EntryToolbar } from './EntryToolbar';
 import { SamplePad } from './SamplePad';
 import { usePianoRange } from './usePianoRange';
 
-const PAD_HEIGHTS: Record<EditorDensity, number> = { compact: 144, medium: 200, full: 124 };
-
 const PAD_BY_FIELD = { note: NotePad, sample: SamplePad, effect: EffectPad };
 
 /** The toolbar and the pad for the cursor's field. Its height is the same for every pad. */
 export const InputDock = memo(function InputDock(): ReactNode {
-  const density = useEditorDensity();
+  const { isWide } = useLayout();
+  const { hasSideDock } = useModuleLayout();
+  const isCompact = useEditorDensity() === 'compact';
   const field = useAppStore('editor', (editor) => editor.cursor.field);
   const hasSelection = useAppStore('editor', (editor) => editor.selection !== null);
   const isCollapsed = useAppStore('settings', (settings) => settings.isDockCollapsed);
   const Pad = PAD_BY_FIELD[field];
-  const padStyle = { height: PAD_HEIGHTS[density] };
-  const hasSelectionTiles = hasSelection && density === 'compact' && !isCollapsed;
+  const singlePanePadStyle = isCompact ? styles.compactPad : styles.tallPad;
+  const bottomPadStyle = isWide ? styles.widePad : singlePanePadStyle;
+  const padStyle = hasSideDock ? styles.fill : bottomPadStyle;
+  const hasSelectionTiles = hasSelection && isCompact && (hasSideDock || !isCollapsed);
 
   return (
-    <View style={styles.dock}>
+    <View style={[styles.dock, hasSideDock && styles.fill]}>
       {hasSelection ? (
         <SelectionToolbar tilesStyle={hasSelectionTiles ? padStyle : undefined} />
       ) : (
@@ -44,8 +48,14 @@ export const InputDock = memo(function InputDock(): ReactNode {
 function NotePad(): ReactNode {
   const { pressNote, releaseNote } = useActions('editor');
   return (
-    <Piano {...usePianoRange()} onNoteOn={pressNote} onNoteOff={releaseNote} style={styles.piano} />
+    <Piano {...usePianoRange()} onNoteOn={pressNote} onNoteOff={releaseNote} style={styles.fill} />
   );
 }
 
-const styles = StyleSheet.create({ dock: { gap: SPACING.sm }, piano: { flex: 1 } });
+const styles = StyleSheet.create({
+  dock: { gap: SPACING.sm },
+  fill: { flex: 1 },
+  compactPad: { height: 144 },
+  tallPad: { height: 200 },
+  widePad: { height: 124 },
+});

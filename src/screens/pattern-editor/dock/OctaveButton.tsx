@@ -1,20 +1,20 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 
-import { Button } from '../../../components/Button';
 import { useActions } from '../../../hooks/useAppStore';
 import { MAX_OCTAVE, MIN_OCTAVE } from '../../../store/editor/EditorState';
 import { usePianoRange } from './usePianoRange';
+import { ValueButton } from './ValueButton';
 
-export function OctaveButton(): ReactNode {
+export function OctaveButton(props: Pick<ComponentProps<typeof ValueButton>, 'shape'>): ReactNode {
   const { firstOctave, octaveCount } = usePianoRange();
   const { setOctave } = useActions('editor');
   const nextOctave = firstOctave + octaveCount > MAX_OCTAVE ? MIN_OCTAVE : firstOctave + 1;
   return (
-    <Button
+    <ValueButton
       label={`Oct ${firstOctave}`}
       accessibilityHint={`Changes to octave ${nextOctave}`}
-      shape="tool"
       onPress={() => setOctave(nextOctave)}
+      {...props}
     />
   );
 }

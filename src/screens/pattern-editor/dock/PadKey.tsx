@@ -5,7 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
 import { createStyleHook } from '../../../theme/createStyleHook';
 import type { ColorName } from '../../../theme/palettes';
-import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../../theme/tokens';
+import { RADIUS, TOUCH_TARGET_SIZE } from '../../../theme/tokens';
 
 type Props = {
   symbol: string;
@@ -44,7 +44,7 @@ const useStyles = createStyleHook((palette) => ({
     minHeight: TOUCH_TARGET_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: 2,
     borderRadius: RADIUS.tool,
     backgroundColor: palette.surfaceRaised,
   },

@@ -5,7 +5,8 @@ import { Sheet } from '../../../components/overlays/Sheet';
 import { TileGrid } from '../../../components/TileGrid';
 import { Effect } from '../../../core/mod-format/Effect';
 import { type Cell, hasEffect } from '../../../core/mod-format/Module';
-import { SPACING } from '../../../theme/tokens';
+import { useElementSize } from '../../../hooks/useElementSize';
+import { TOUCH_TARGET_SIZE } from '../../../theme/tokens';
 import { useEditorDensity } from '../../module/useEditorDensity';
 import { PadKey } from '../dock/PadKey';
 import { getEffectDefinition } from './effectCatalog';
@@ -17,11 +18,21 @@ import { MAIN_EFFECTS } from './mainEffects';
 const COMMON_EFFECTS = [Effect.SetVolume, Effect.VolumeSlide, Effect.Arpeggio, Effect.Vibrato];
 const COMPACT_ORDER = [...new Set([...COMMON_EFFECTS, ...MAIN_EFFECTS.keys()])];
 
+const KEY_GAP = 6;
+const PREFERRED_KEY_PITCH = 80;
+
 type Props = { cell: Cell; onSelect: (effect: number, parameter: number) => void };
+
+/** Half a key at the right edge shows that the row scrolls. */
+function getCompactKeyWidth(rowWidth: number): number {
+  const visibleKeyCount = Math.floor(rowWidth / PREFERRED_KEY_PITCH) + 0.5;
+  return Math.max(rowWidth / visibleKeyCount - KEY_GAP, TOUCH_TARGET_SIZE);
+}
 
 export function EffectKeys({ cell, onSelect }: Props): ReactNode {
   const isCompact = useEditorDensity() === 'compact';
   const [isExtendedSheetOpen, setIsExtendedSheetOpen] = useState(false);
+  const [rowSize, handleRowLayout] = useElementSize();
   const currentDefinition = hasEffect(cell) ? getEffectDefinition(cell) : undefined;
 
   /** Picking the effect that the cell already has keeps its parameter. */
@@ -42,7 +53,7 @@ export function EffectKeys({ cell, onSelect }: Props): ReactNode {
         name={definition.shortName}
         color={definition.color}
         isSelected={hasEffect(cell) && cell.effect === effect}
-        style={isCompact && styles.compactKey}
+        style={isCompact && { width: getCompactKeyWidth(rowSize.width) }}
         onPress={() =>
           effect === Effect.Extended
             ? setIsExtendedSheetOpen(true)
@@ -57,6 +68,7 @@ export function EffectKeys({ cell, onSelect }: Props): ReactNode {
       {isCompact ? (
         <ScrollView
           horizontal
+          onLayout={handleRowLayout}
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={styles.compactKeys}
         >
@@ -89,7 +101,6 @@ export function EffectKeys({ cell, onSelect }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  compactKeys: { gap: 6 },
-  compactKey: { minWidth: 64, paddingHorizontal: SPACING.md },
+  compactKeys: { gap: KEY_GAP },
   extendedKey: { minHeight: 60 },
 });

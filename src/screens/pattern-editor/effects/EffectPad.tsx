@@ -6,7 +6,8 @@ import { HorizontalStack } from '../../../components/HorizontalStack';
 import { IconButton } from '../../../components/IconButton';
 import { EMPTY_CELL } from '../../../core/mod-format/Module';
 import { useActions } from '../../../hooks/useAppStore';
-import { SPACING } from '../../../theme/tokens';
+import { useLayout } from '../../../hooks/useLayout';
+import { SPACING, TOUCH_TARGET_SIZE } from '../../../theme/tokens';
 import { useEditorDensity } from '../../module/useEditorDensity';
 import { useCursorCell } from '../useCursorCell';
 import { EffectKeys } from './EffectKeys';
@@ -15,17 +16,25 @@ import { HexKeypad } from './HexKeypad';
 import { ParameterInputs } from './ParameterInputs';
 
 export function EffectPad(): ReactNode {
-  const density = useEditorDensity();
-  const { setCellEffect } = useActions('editor');
+  const { isWide } = useLayout();
+  const isCompact = useEditorDensity() === 'compact';
+  const { setCellEffect, adjustCellEffect } = useActions('editor');
   const [isKeypadVisible, setIsKeypadVisible] = useState(false);
-  // Stands in for the cursor's cell while rows pass under the cursor.
+  // Replaces the cursor's cell while the cursor is in motion.
   const [lastWrittenCell, setLastWrittenCell] = useState(EMPTY_CELL);
   const cell = useCursorCell()?.cell ?? lastWrittenCell;
-  const hasParameterInputs = density !== 'compact' || !isKeypadVisible;
+  // The compact keypad's second row needs the height of the inputs.
+  const hasParameterInputs = !isCompact || !isKeypadVisible;
+  const Details = isWide ? Card : View;
 
-  function writeEffect(effect: number, parameter: number, mergeKey?: unknown): void {
-    setCellEffect(effect, parameter, mergeKey);
-    setLastWrittenCell({ ...EMPTY_CELL, effect, parameter });
+  function writeEffect(effect: number, parameter: number): void {
+    setCellEffect(effect, parameter);
+    setLastWrittenCell({ ...cell, effect, parameter });
+  }
+
+  function writeParameter(parameter: number): void {
+    adjustCellEffect(cell.effect, parameter);
+    setLastWrittenCell({ ...cell, parameter });
   }
 
   const keypadButton = (
@@ -41,37 +50,30 @@ export function EffectPad(): ReactNode {
   );
 
   return (
-    <View style={[styles.pad, density === 'full' && styles.sideBySide]}>
+    <View style={[styles.pad, isWide && styles.sideBySide]}>
       <View style={styles.keys}>
         {isKeypadVisible ? <HexKeypad /> : <EffectKeys cell={cell} onSelect={writeEffect} />}
       </View>
-      {hasParameterInputs ? (
-        <Card style={[styles.details, density === 'full' && styles.sideDetails]}>
-          <HorizontalStack>
-            <EffectSummary cell={cell} />
-          </HorizontalStack>
-          <HorizontalStack gap={6}>
-            <ParameterInputs
-              cell={cell}
-              onChange={(parameter, mergeKey) => writeEffect(cell.effect, parameter, mergeKey)}
-            />
-            {keypadButton}
-          </HorizontalStack>
-        </Card>
-      ) : (
+      <Details style={[styles.details, isWide && styles.sideDetails]}>
         <HorizontalStack>
           <EffectSummary cell={cell} />
-          {keypadButton}
+          {!hasParameterInputs && keypadButton}
         </HorizontalStack>
-      )}
+        {hasParameterInputs && (
+          <HorizontalStack gap={6}>
+            <ParameterInputs cell={cell} onChange={writeParameter} />
+            {keypadButton}
+          </HorizontalStack>
+        )}
+      </Details>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  pad: { flex: 1, gap: 6 },
-  sideBySide: { flexDirection: 'row', gap: SPACING.sm },
-  keys: { flex: 1 },
-  details: { justifyContent: 'space-between', gap: 1, padding: 5 },
-  sideDetails: { width: 380, padding: SPACING.md },
+  pad: { flex: 1, gap: SPACING.sm },
+  sideBySide: { flexDirection: 'row' },
+  keys: { flex: 1, minHeight: TOUCH_TARGET_SIZE },
+  details: { justifyContent: 'space-between', gap: SPACING.sm },
+  sideDetails: { width: '33%', minWidth: 330, padding: SPACING.md },
 });

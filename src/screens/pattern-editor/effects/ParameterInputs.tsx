@@ -1,14 +1,15 @@
-import { type ReactNode, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Spacer } from '../../../components/HorizontalStack';
 import { ThemedSlider } from '../../../components/SliderField';
 import { Stepper } from '../../../components/Stepper';
 import { type Cell, hasEffect } from '../../../core/mod-format/Module';
+import { SPACING } from '../../../theme/tokens';
 import { getEffectDefinition } from './effectCatalog';
 import type { ParameterControl } from './parameterControls';
 
-type Props = { cell: Cell; onChange: (parameter: number, mergeKey?: unknown) => void };
+type Props = { cell: Cell; onChange: (parameter: number) => void };
 
 export function ParameterInputs(props: Props): ReactNode {
   if (!hasEffect(props.cell)) return <Spacer />;
@@ -17,35 +18,33 @@ export function ParameterInputs(props: Props): ReactNode {
   ));
 }
 
-/** A slider comes with a stepper for exact values. One slider drag is one undo step. */
+/** A slider comes with a stepper for exact values. */
 function ParameterInput({
   control,
   cell,
   onChange,
 }: Props & { control: ParameterControl }): ReactNode {
-  const dragKey = useRef(Symbol());
   const { kind, label, minimum, maximum, formatValue, readValue, writeValue } = control;
-  const inputProps = { label, minimum, maximum, value: readValue(cell.parameter) };
+  const inputProps = {
+    label,
+    minimum,
+    maximum,
+    value: readValue(cell.parameter),
+    onChange: (value: number) => onChange(writeValue(value, cell.parameter)),
+  };
   return (
     <>
-      {kind === 'slider' && (
-        <ThemedSlider
-          {...inputProps}
-          style={styles.fill}
-          onSlidingStart={() => {
-            dragKey.current = Symbol();
-          }}
-          onChange={(value) => onChange(writeValue(value, cell.parameter), dragKey.current)}
-        />
-      )}
+      {kind === 'slider' && <ThemedSlider {...inputProps} style={styles.slider} />}
       <Stepper
         {...inputProps}
         formatValue={formatValue}
         style={kind === 'stepper' && styles.fill}
-        onChange={(value) => onChange(writeValue(value, cell.parameter))}
       />
     </>
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  slider: { flex: 1, marginHorizontal: SPACING.sm },
+});

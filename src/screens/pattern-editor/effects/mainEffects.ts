@@ -133,7 +133,7 @@ export const MAIN_EFFECTS: readonly EffectDefinition[] = [
   {
     notation: '6xy',
     name: 'Vibrato and volume slide',
-    shortName: 'Vibrato + vol',
+    shortName: 'Vib. + vol',
     summary: 'Continues the vibrato; fades in by x or out by y',
     color: 'pitchEffect',
     defaultParameter: 0x02,
@@ -176,7 +176,7 @@ export const MAIN_EFFECTS: readonly EffectDefinition[] = [
   {
     notation: 'Axy',
     name: 'Volume slide',
-    shortName: 'Volume slide',
+    shortName: 'Vol. slide',
     summary: 'Fades in by x or out by y each tick',
     color: 'volumeEffect',
     defaultParameter: 0x04,

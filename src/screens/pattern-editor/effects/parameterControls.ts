@@ -7,6 +7,7 @@ import {
   MIN_BPM,
   MIN_SPEED,
 } from '../../../core/mod-format/tempo';
+import { decodeVolumeSlide, encodeVolumeSlide } from '../../../core/mod-format/volumeSlide';
 
 /** Maps an effect's parameter byte to and from the value that a slider or stepper shows. */
 export type ParameterControl = {
@@ -62,12 +63,11 @@ export function createLowNibbleControl(label: string, overrides?: Overrides): Pa
   });
 }
 
-/** `x0` slides up and `0y` down; `x` wins when both are set. */
 export const VOLUME_SLIDE_CONTROL = createByteControl('Slide', {
   minimum: -0x0f,
   maximum: 0x0f,
-  readValue: (parameter) => getHighNibble(parameter) || 0 - getLowNibble(parameter),
-  writeValue: (value) => (value >= 0 ? value << 4 : -value),
+  readValue: decodeVolumeSlide,
+  writeValue: encodeVolumeSlide,
   formatValue: formatSigned,
 });
 

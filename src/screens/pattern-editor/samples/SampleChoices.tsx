@@ -1,5 +1,5 @@
-import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { memo, type ReactNode, useRef } from 'react';
+import { ScrollView } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { SampleThumbnail } from '../../../components/SampleThumbnail';
@@ -12,15 +12,18 @@ import { createStyleHook } from '../../../theme/createStyleHook';
 import { getTint } from '../../../theme/palettes';
 import { usePalette } from '../../../theme/ThemeProvider';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../../theme/tokens';
+import { useScrollToRow } from '../../module/useScrollToRow';
 
 type Props = { onSelect: (sampleNumber: number) => void };
 
-/** The 31 slots as one-line rows, with the current sample marked. */
+/** The 31 slots as one-line rows. The current sample is marked and kept in view. */
 export function SampleChoices({ onSelect }: Props): ReactNode {
   const samples = useAppStore('document', ({ module }) => module.samples);
   const currentSampleNumber = useAppStore('editor', (editor) => editor.sampleNumber);
+  const scrollRef = useRef<ScrollView>(null);
+  const scrollViewProps = useScrollToRow(scrollRef, currentSampleNumber - 1, TOUCH_TARGET_SIZE);
   return (
-    <View role="radiogroup">
+    <ScrollView ref={scrollRef} role="radiogroup" {...scrollViewProps}>
       {samples.map((sample, index) => (
         <SampleChoice
           key={index}
@@ -30,7 +33,7 @@ export function SampleChoices({ onSelect }: Props): ReactNode {
           onSelect={onSelect}
         />
       ))}
-    </View>
+    </ScrollView>
   );
 }
 

@@ -1,29 +1,19 @@
 import { memo, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Divider } from '../../../components/Divider';
 import { HorizontalStack, Spacer } from '../../../components/HorizontalStack';
 import { IconButton } from '../../../components/IconButton';
-import { useActions, useStores } from '../../../hooks/useAppStore';
-import { useStackNavigation } from '../../../navigation/routes';
+import { useActions } from '../../../hooks/useAppStore';
 import { SPACING } from '../../../theme/tokens';
 import { SampleChoices } from './SampleChoices';
+import { useRecordNewSample } from './useRecordNewSample';
 
 export const SamplePanel = memo(function SamplePanel(): ReactNode {
-  const navigation = useStackNavigation();
-  const { document, editor } = useStores();
-  const { selectSample } = useActions('editor');
-
-  /** Prefers an empty slot, so that a recording replaces a sample only when all are in use. */
-  function openRecorder(): void {
-    const { samples } = document.getState().module;
-    const currentNumber = editor.getState().sampleNumber;
-    const candidates = [currentNumber, ...samples.map((_, index) => index + 1)];
-    const emptyNumber = candidates.find((number) => samples[number - 1].data.length === 0);
-    navigation.navigate('Recorder', { sampleNumber: emptyNumber ?? currentNumber });
-  }
+  const { auditionSample } = useActions('editor');
+  const recordNewSample = useRecordNewSample();
 
   return (
     <Card style={styles.panel}>
@@ -36,13 +26,11 @@ export const SamplePanel = memo(function SamplePanel(): ReactNode {
           icon="mic-outline"
           label="Record a sample"
           variant="plain"
-          onPress={openRecorder}
+          onPress={recordNewSample}
         />
       </HorizontalStack>
       <Divider />
-      <ScrollView>
-        <SampleChoices onSelect={selectSample} />
-      </ScrollView>
+      <SampleChoices onSelect={auditionSample} />
     </Card>
   );
 });

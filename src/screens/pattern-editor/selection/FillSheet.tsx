@@ -10,6 +10,8 @@ import { formatCount, formatTwoDigits } from '../../../core/common/formatting';
 import { createRange } from '../../../core/common/numbers';
 import { getRangeRowCount } from '../../../core/editing/cellRange';
 import { type FillRhythm, isFillRow } from '../../../core/editing/fill';
+import { getSampleLabel } from '../../../core/mod-format/getSampleLabel';
+import { SAMPLE_SLOT_COUNT } from '../../../core/mod-format/Module';
 import { formatNote, MAX_NOTE, MIN_NOTE } from '../../../core/mod-format/notes';
 import { useActions, useAppStore } from '../../../hooks/useAppStore';
 import { createStyleHook } from '../../../theme/createStyleHook';
@@ -30,7 +32,10 @@ export function FillSheet({ onClose }: { onClose: () => void }): ReactNode {
   );
   const sampleNumber = useAppStore('editor', (editor) => editor.sampleNumber);
   const lastNote = useAppStore('editor', (editor) => editor.lastNote);
-  const { fillSelection } = useActions('editor');
+  const sampleLabel = useAppStore('document', ({ module }) =>
+    getSampleLabel(module.samples[sampleNumber - 1]),
+  );
+  const { fillSelection, auditionSample } = useActions('editor');
   const [mode, setMode] = useState<FillMode>('interval');
   const [count, setCount] = useState(Math.min(DEFAULT_COUNT, rowCount));
   const [note, setNote] = useState(lastNote);
@@ -44,7 +49,7 @@ export function FillSheet({ onClose }: { onClose: () => void }): ReactNode {
   return (
     <Sheet
       title="Fill"
-      subtitle={`${formatCount(rowCount, 'row')} with sample ${formatTwoDigits(sampleNumber)}`}
+      subtitle={`Repeats a note over ${formatCount(rowCount, 'row')}`}
       onClose={onClose}
     >
       <SegmentedControl segments={MODE_SEGMENTS} value={mode} onChange={setMode} />
@@ -65,6 +70,14 @@ export function FillSheet({ onClose }: { onClose: () => void }): ReactNode {
           onChange={setNote}
         />
       </TileGrid>
+      <Stepper
+        label="Sample"
+        value={sampleNumber}
+        minimum={1}
+        maximum={SAMPLE_SLOT_COUNT}
+        formatValue={(number) => `${formatTwoDigits(number)} ${sampleLabel}`}
+        onChange={auditionSample}
+      />
       <TileGrid columnCount={Math.min(rowCount, 16)}>
         {createRange(rowCount).map((rowOffset) => (
           <View

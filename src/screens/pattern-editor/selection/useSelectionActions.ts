@@ -1,6 +1,5 @@
 import type { SheetAction } from '../../../components/overlays/ActionSheet';
-import type { PasteMode } from '../../../core/editing/clipboard';
-import { useActions, useStores } from '../../../hooks/useAppStore';
+import { useActions } from '../../../hooks/useAppStore';
 
 export type SelectionSheetName = 'menu' | 'transpose' | 'fill' | 'sample';
 
@@ -8,22 +7,14 @@ export type SelectionSheetName = 'menu' | 'transpose' | 'fill' | 'sample';
 export function useSelectionActions(
   openSheet: (sheetName: SelectionSheetName) => void,
 ): SheetAction[] {
-  const { editor } = useStores();
-  const { cutSelection, copySelection, eraseSelection, interpolateSelection } =
+  const { cutSelection, copySelection, pasteClipboard, eraseSelection, interpolateSelection } =
     useActions('editor');
   const { renderSelectionToSample } = useActions('sampleEditor');
-
-  function pasteAtSelection(mode: PasteMode): void {
-    const { selection, setCursor, pasteClipboard } = editor.getState();
-    if (selection)
-      setCursor({ rowIndex: selection.firstRowIndex, channelIndex: selection.firstChannelIndex });
-    pasteClipboard(mode);
-  }
 
   return [
     { label: 'Cut', icon: 'cut-outline', onPress: cutSelection },
     { label: 'Copy', icon: 'copy-outline', onPress: copySelection },
-    { label: 'Paste', icon: 'clipboard-outline', onPress: () => pasteAtSelection('overwrite') },
+    { label: 'Paste', icon: 'clipboard-outline', onPress: pasteClipboard },
     { label: 'Transpose', icon: 'swap-vertical-outline', onPress: () => openSheet('transpose') },
     {
       label: 'Fill',
@@ -32,10 +23,16 @@ export function useSelectionActions(
       onPress: () => openSheet('fill'),
     },
     {
+      label: 'Erase',
+      icon: 'trash-outline',
+      description: 'Empties the cells and keeps the clipboard',
+      onPress: eraseSelection,
+    },
+    {
       label: 'Mix-paste',
       icon: 'git-merge-outline',
       description: 'Pastes without erasing what is there',
-      onPress: () => pasteAtSelection('mix'),
+      onPress: () => pasteClipboard('mix'),
     },
     {
       label: 'Interpolate',
@@ -54,13 +51,6 @@ export function useSelectionActions(
       icon: 'pulse-outline',
       description: 'Bounces these rows into a free slot',
       onPress: () => void renderSelectionToSample(),
-    },
-    {
-      label: 'Erase',
-      icon: 'trash-outline',
-      description: 'Empties the cells and keeps the clipboard',
-      isDestructive: true,
-      onPress: eraseSelection,
     },
   ];
 }

@@ -4,6 +4,7 @@ import { Button } from '../../../components/Button';
 import { TileGrid } from '../../../components/TileGrid';
 import { formatTwoDigits } from '../../../core/common/formatting';
 import { useActions, useAppStore } from '../../../hooks/useAppStore';
+import { useShowPad } from '../dock/useShowPad';
 import type { Tool } from './Tool';
 import { ToolTiles } from './ToolTiles';
 import { useDockTool } from './useDockTool';
@@ -14,26 +15,25 @@ const JUMP_ROW_INDEXES = [0, 16, 32, 48];
 /** The pattern commands of the module's menu. */
 export function PatternTools({ onClose }: { onClose: () => void }): ReactNode {
   const channelIndex = useAppStore('editor', (editor) => editor.cursor.channelIndex);
-  const { clearCell, insertRow, deleteRow, playFromCursor, setCursor } = useActions('editor');
+  const { clearCell, clearSelection, insertRow, deleteRow, playFromCursor, setCursor } =
+    useActions('editor');
   const { toggleSolo, unmuteAllChannels } = useActions('playback');
   const hasMutedChannel = useAppStore('playback', ({ mutedChannels }) =>
     mutedChannels.includes(true),
   );
+  const showPad = useShowPad();
+
+  function showEffectPad(): void {
+    // A compact dock shows the selection's actions instead of the pad.
+    clearSelection();
+    showPad('effect');
+  }
 
   const tools: Tool[] = [
+    { label: 'Effect pad', icon: 'color-wand-outline', onPress: showEffectPad },
     ...useMainTools(),
-    { label: 'Clear cell', icon: 'close-circle-outline', onPress: clearCell },
     { label: 'Delete row', icon: 'return-up-back-outline', onPress: () => deleteRow('track') },
-    { label: 'Play from here', icon: 'play-skip-forward-outline', onPress: playFromCursor },
-    hasMutedChannel
-      ? { label: 'Unmute all', icon: 'volume-high-outline', onPress: unmuteAllChannels }
-      : { label: 'Solo channel', icon: 'headset-outline', onPress: () => toggleSolo(channelIndex) },
-    useDockTool(),
-    {
-      label: 'Effect pad',
-      icon: 'color-wand-outline',
-      onPress: () => setCursor({ field: 'effect' }),
-    },
+    { label: 'Clear cell', icon: 'close-circle-outline', onPress: clearCell },
     {
       label: 'Insert full row',
       icon: 'add-circle-outline',
@@ -44,6 +44,11 @@ export function PatternTools({ onClose }: { onClose: () => void }): ReactNode {
       icon: 'remove-circle-outline',
       onPress: () => deleteRow('allChannels'),
     },
+    { label: 'Play from here', icon: 'play-skip-forward-outline', onPress: playFromCursor },
+    hasMutedChannel
+      ? { label: 'Unmute all', icon: 'volume-high-outline', onPress: unmuteAllChannels }
+      : { label: 'Solo channel', icon: 'headset-outline', onPress: () => toggleSolo(channelIndex) },
+    useDockTool(),
   ];
 
   function jumpToRow(rowIndex: number): void {

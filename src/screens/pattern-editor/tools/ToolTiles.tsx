@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { TileGrid } from '../../../components/TileGrid';
+import { SPACING } from '../../../theme/tokens';
 import type { Tool } from './Tool';
 
 type Props = {
@@ -15,7 +17,7 @@ type Props = {
 export function ToolTiles({ title, tools, onClose }: Props): ReactNode {
   return (
     <>
-      <AppText role="heading" variant="overline" color="textMuted">
+      <AppText role="heading" variant="overline" color="textMuted" style={styles.title}>
         {title}
       </AppText>
       <TileGrid columnCount={3}>
@@ -35,3 +37,5 @@ export function ToolTiles({ title, tools, onClose }: Props): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({ title: { paddingHorizontal: SPACING.md } });

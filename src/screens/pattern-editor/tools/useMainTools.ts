@@ -7,7 +7,7 @@ export function useMainTools(): Tool[] {
   return [
     { label: 'Select', icon: 'scan-outline', onPress: () => selectRange('rows') },
     { label: 'Paste', icon: 'clipboard-outline', onPress: pasteClipboard },
-    { label: 'Insert row', icon: 'return-down-forward-outline', onPress: () => insertRow('track') },
     { label: 'Note off', icon: 'volume-mute-outline', onPress: enterNoteOff },
+    { label: 'Insert row', icon: 'return-down-forward-outline', onPress: () => insertRow('track') },
   ];
 }
