@@ -39,7 +39,8 @@ export function Stepper({
   }
 
   return (
-    <View style={[styles.stepper, style]}>
+    // If this view were flattened, its background would cover the readout.
+    <View collapsable={false} style={[styles.stepper, style]}>
       <StepButton
         icon="remove"
         label={`Decrease ${label}`}
