@@ -17,6 +17,13 @@ export const RECORDER_SCENARIOS: Scenarios = {
   'no-sources': ({ audioShare }) => {
     audioShare.sources = [];
   },
+  /** The first request fails, and the retry never ends. */
+  'source-list-fails': ({ audioShare }) => {
+    audioShare.listSources = async () => {
+      audioShare.listSources = () => new Promise(() => {});
+      throw new Error('listSources failed');
+    };
+  },
   'source-lost': ({ audioShare }) => {
     audioShare.input.lossTimeSeconds = 3;
   },

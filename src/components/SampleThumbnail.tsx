@@ -8,7 +8,12 @@ import { FULL_SCALE } from '../core/sampling/quantization';
 const BAR_WIDTH = 1.8;
 const BAR_SPACING = 3;
 
-type SampleThumbnailProps = { sample: Sample; width: number; height: number; color: string };
+type SampleThumbnailProps = {
+  sample: Pick<Sample, 'data'>;
+  width: number;
+  height: number;
+  color: string;
+};
 
 /** Returns SVG path data with one vertically centered bar per column, as tall as its peak. */
 function createBarPath(data: Int8Array, width: number, height: number): string {

@@ -1,9 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../dev/createFakeServices';
+import { FAKE_MIDI_KEYBOARD } from '../../dev/fakes/FakeMidiPort';
 import { createToneSignal, SILENT_SIGNAL } from '../../dev/fakes/ScriptedInput';
+import { RECORDER_SCENARIOS } from '../../dev/scenarios/recorderScenarios';
 import { storeSettings } from '../../dev/scenarios/Scenario';
 import { parseModule } from '../../src/core/mod-format/parseModule';
+import { serializeModule } from '../../src/core/mod-format/serializeModule';
 import { renderSong } from '../../src/core/playback/renderSong';
 import { buildWav } from '../support/audioFiles';
 import { buildModule } from '../support/buildModule';
@@ -114,6 +117,35 @@ test('the hardware keyboard plays a hosted instrument', async () => {
   expect(screen.getByLabelText('Input level')).toHaveAccessibilityValue({ text: '-6 dB' });
 });
 
+test('MIDI notes reach a hosted instrument with their velocity and octave', async () => {
+  const sendMidiToSource = jest.spyOn(services.audioShare, 'sendMidiToSource');
+  services.midiPort.plugDevice('input', FAKE_MIDI_KEYBOARD);
+  await storeSettings(services, { midiIn: FAKE_MIDI_KEYBOARD });
+  await openSource('Sine Synth');
+  act(() => services.midiPort.receiveBytes(0x90, 96, 37, 0x80, 96, 0));
+  expect(sendMidiToSource.mock.calls).toEqual([
+    [0x90, 96, 37],
+    [0x80, 96, 0],
+  ]);
+});
+
+describe('when apps cannot be listed', () => {
+  beforeEach(async () => {
+    RECORDER_SCENARIOS['source-list-fails'](services);
+    await openRecorder();
+    await pressTab('Other app');
+  });
+
+  test('the source list says so', () => {
+    expect(screen.getByText('Apps could not be listed')).toBeOnTheScreen();
+  });
+
+  test('Try again shows that the list is loading', async () => {
+    await pressButton('Try again');
+    expect(screen.getByText('Looking for apps')).toBeOnTheScreen();
+  });
+});
+
 test("Show controls opens a hosted instrument's interface", async () => {
   await openSource('Sine Synth');
   await pressButton('Show controls');
@@ -150,6 +182,16 @@ test('leaving with an unkept recording asks first', async () => {
   await pressButton('Back');
   await pressButton('Discard');
   expect(screen.getByRole('button', { name: '01 Empty' })).toBeOnTheScreen();
+});
+
+test('a recording is kept in its own module after another one arrives from another app', async () => {
+  const { fileExchange } = services;
+  const bytes = serializeModule(buildModule({ name: 'Attachment' }));
+  await openRecorder();
+  await recordAudio(500);
+  act(() => fileExchange.receiveFiles([fileExchange.createExternalFile('mail.mod', bytes)]));
+  await screen.findByText('Added to your Library');
+  expect((await keepAndReadSavedModule()).samples[0].name).toBe('Recording');
 });
 
 test('the Inter-app audio switch enables the output to other apps', async () => {

@@ -87,6 +87,12 @@ describe('Sample Editor', () => {
     expect(screen.getByLabelText('Loop start')).toHaveAccessibilityValue({ text: '180' });
   });
 
+  test('a screen reader makes a selection', async () => {
+    await performAccessibilityAction(screen.getByLabelText('Selection start'), 'increment');
+    await performAccessibilityAction(screen.getByLabelText('Selection end'), 'decrement');
+    expect(screen.getByText('20 – 980 · 960 bytes')).toBeOnTheScreen();
+  });
+
   test('a loop dragged into the silent part is heard in the running preview', async () => {
     await pressButton('Preview');
     expect(await measureOutputLevel()).toBeGreaterThan(0.05);

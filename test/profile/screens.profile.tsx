@@ -79,21 +79,37 @@ async function profilePatternEditor() {
   await measureInteraction('Change pattern', () => fireEvent.press(chip));
 }
 
-async function profileLoopDrag() {
+async function measureDrag(targetName, testId) {
+  const { handlerTag } = getByGestureTestId(testId);
+  const emitEvent = (name, event) =>
+    act(() => DeviceEventEmitter.emit(name, { handlerTag, state: State.ACTIVE, ...event }));
+  emitEvent('onGestureHandlerStateChange', { oldState: State.BEGAN, translationX: 0 });
+  await measureInteraction(`Drag ${targetName} for ${STEP_COUNT} frames`, () =>
+    repeatSteps((step) =>
+      emitEvent('onGestureHandlerEvent', { x: 400 - 4 * step, translationX: -4 * step }),
+    ),
+  );
+  // Keeps the autosave out of the next measurement.
+  await advanceFrames(1000);
+}
+
+async function profileSampleEditor() {
   await pressControl('radio', '07 Choir pad');
   await pressTab('Samples');
   fireEvent(screen.getByLabelText('Waveform'), 'layout', {
     nativeEvent: { layout: { width: 820, height: 300 } },
   });
   await advanceFrames(100);
-  const { handlerTag } = getByGestureTestId('loop-end-pan');
-  const emitEvent = (name, event) =>
-    act(() => DeviceEventEmitter.emit(name, { handlerTag, state: State.ACTIVE, ...event }));
-  emitEvent('onGestureHandlerStateChange', { oldState: State.BEGAN, translationX: 0 });
-  await measureInteraction(`Drag a loop handle for ${STEP_COUNT} frames`, () =>
-    repeatSteps((step) => emitEvent('onGestureHandlerEvent', { translationX: -4 * step })),
-  );
+  await measureDrag('a loop handle', 'loop-end-pan');
   expect(screen.getByRole('button', { name: 'Undo sample edit' })).toBeEnabled();
+  await measureDrag('a selection', 'waveform-pan');
+  expect(screen.queryByText(/Drag to select/)).toBeNull();
+
+  const slider = screen.getByLabelText('Volume');
+  await measureInteraction(`Drag the volume for ${STEP_COUNT} frames`, () =>
+    repeatSteps((step) => fireEvent(slider, 'valueChange', step)),
+  );
+  expect(screen.getByText(new RegExp(`Vol ${STEP_COUNT}`))).toBeOnTheScreen();
 }
 
 async function profileLibraryScroll() {
@@ -126,7 +142,7 @@ test.each(['warm-up', 'measured'])('%s run', async () => {
 
   await measureInteraction('Start with 1,000 modules', () => renderApp(services));
   await profilePatternEditor();
-  await profileLoopDrag();
+  await profileSampleEditor();
   await profileLibraryScroll();
 });
 

@@ -60,6 +60,14 @@ test('no permission and no sources', async ({ page }) => {
   await captureScreen(page, 'recorder-no-sources');
 });
 
+test('a source list that fails, then loads', async ({ page }) => {
+  await openRecorder(page, 'source-list-fails');
+  await tapTab(page, 'Other app');
+  await captureScreen(page, 'recorder-sources-failed');
+  await tapButton(page, 'Try again');
+  await captureScreen(page, 'recorder-sources-loading');
+});
+
 test('Android playback capture', async ({ page }) => {
   await openRecorder(page, 'microphone-busy', 'playback-capture', 'capture-declined');
   await captureScreen(page, 'recorder-microphone-busy');

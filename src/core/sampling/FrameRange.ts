@@ -3,6 +3,12 @@ import type { PcmAudio } from '../common/PcmAudio';
 /** The frames `start <= index < end`. In a sample, one frame is one byte. */
 export type FrameRange = Readonly<{ start: number; end: number }>;
 
+export const RANGE_EDGES = ['start', 'end'] as const;
+export type RangeEdge = (typeof RANGE_EDGES)[number];
+
+/** The distance between two possible loop points or selection edges, in bytes. */
+export const OFFSET_STEP = 2;
+
 /** Audio with the sustain loop that a file can embed. */
 export type LoopedPcmAudio = PcmAudio & { loop?: FrameRange };
 

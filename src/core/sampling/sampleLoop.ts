@@ -1,15 +1,14 @@
 import { clampNumber } from '../common/numbers';
 import { MIN_LOOP_LENGTH, type Sample } from '../mod-format/Module';
-import { type FrameRange, roundToEven } from './FrameRange';
+import { type FrameRange, type RangeEdge, roundToEven } from './FrameRange';
 
-export const LOOP_EDGES = ['start', 'end'] as const;
-export type LoopEdge = (typeof LOOP_EDGES)[number];
+/** The range is empty for a one-shot. */
+export function getLoopRange({ loopStart, loopLength }: Sample): FrameRange {
+  return { start: loopStart, end: loopStart + loopLength };
+}
 
-/** The distance between two possible loop points, in bytes. */
-export const LOOP_STEP = 2;
-
-export function getLoop({ loopStart, loopLength }: Sample): FrameRange | undefined {
-  return loopLength > 0 ? { start: loopStart, end: loopStart + loopLength } : undefined;
+export function getLoop(sample: Sample): FrameRange | undefined {
+  return sample.loopLength > 0 ? getLoopRange(sample) : undefined;
 }
 
 /**
@@ -25,7 +24,7 @@ export function setLoop(sample: Sample, loop: FrameRange = { start: 0, end: 0 })
 }
 
 /** Moves one edge toward `offset`, stopping at the data's ends and short of the other edge. */
-export function moveLoopEdge(sample: Sample, edge: LoopEdge, offset: number): Sample {
+export function moveLoopEdge(sample: Sample, edge: RangeEdge, offset: number): Sample {
   const loop = getLoop(sample);
   if (!loop) return sample;
   return edge === 'start'

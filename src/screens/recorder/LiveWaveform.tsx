@@ -23,7 +23,7 @@ export function LiveWaveform({ size }: { size: Size }): ReactNode {
       {recordedSeconds > 0 && (
         <View style={[styles.recordedRange, { width: recordedWidth }]}>
           <View style={size}>
-            <SampleThumbnail sample={{ ...EMPTY_SAMPLE, data }} color={palette.text} {...size} />
+            <SampleThumbnail sample={{ data }} color={palette.text} {...size} />
           </View>
         </View>
       )}

@@ -1,10 +1,14 @@
 import { type ReactNode, useEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { HorizontalStack } from '../../components/HorizontalStack';
 import { useAppStore, useServices } from '../../hooks/useAppStore';
 import { useLayout } from '../../hooks/useLayout';
+import { MAX_OCTAVE } from '../../store/editor/EditorState';
 import { isRecorderRunning, type RecorderSource } from '../../store/recorder/RecorderState';
 import { SPACING } from '../../theme/tokens';
+import { OctaveButton } from '../pattern-editor/dock/OctaveButton';
+import { usePianoRange } from '../pattern-editor/dock/usePianoRange';
 import { OpenSourceCard } from './OpenSourceCard';
 import { RecordButton } from './RecordButton';
 import { RecorderOptions } from './RecorderOptions';
@@ -19,6 +23,7 @@ type Props = { source: RecorderSource; onChangeSource: () => void; onKeep: () =>
 export function RecorderPanel({ source, onChangeSource, onKeep }: Props): ReactNode {
   const { system } = useServices();
   const { isShort } = useLayout();
+  const { octaveCount } = usePianoRange();
   const recording = useAppStore('recorder', (state) => state.recording);
   const isRunning = useAppStore('recorder', isRecorderRunning);
   const noteHandler = useRecorderNotes(recording);
@@ -35,9 +40,12 @@ export function RecorderPanel({ source, onChangeSource, onKeep }: Props): ReactN
   const options = <RecorderOptions recording={recording} />;
   const piano = hasPiano && <RecorderPiano {...noteHandler} />;
   const buttons = (
-    <View style={styles.buttons}>
-      {recording ? <ReviewButtons onKeep={onKeep} /> : <RecordButton />}
-    </View>
+    <HorizontalStack style={styles.buttons}>
+      {hasPiano && octaveCount < MAX_OCTAVE && <OctaveButton />}
+      <View style={styles.mainButtons}>
+        {recording ? <ReviewButtons onKeep={onKeep} /> : <RecordButton />}
+      </View>
+    </HorizontalStack>
   );
 
   if (isShort) {
@@ -79,5 +87,6 @@ const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row', gap: SPACING.sm },
   column: { flex: 1, gap: SPACING.sm },
   scrollContent: { flexGrow: 1, gap: SPACING.sm },
-  buttons: { width: '100%', maxWidth: 480, alignSelf: 'center' },
+  buttons: { width: '100%', maxWidth: 480, alignSelf: 'center', alignItems: 'stretch' },
+  mainButtons: { flex: 1 },
 });

@@ -1,12 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { Piano } from '../../components/piano/Piano';
 import type { NoteHandlers } from '../../components/piano/usePressedNotes';
 import { clampNumber } from '../../core/common/numbers';
-import { MAX_OCTAVE } from '../../store/editor/EditorState';
-import { SPACING } from '../../theme/tokens';
-import { OctaveButton } from '../pattern-editor/dock/OctaveButton';
 import { usePianoRange } from '../pattern-editor/dock/usePianoRange';
 
 const WINDOW_HEIGHT_FRACTION = 0.14;
@@ -17,15 +14,5 @@ export function RecorderPiano(noteHandlers: NoteHandlers): ReactNode {
   const range = usePianoRange();
   const preferredHeight = useWindowDimensions().height * WINDOW_HEIGHT_FRACTION;
   const height = clampNumber(preferredHeight, MIN_HEIGHT, MAX_HEIGHT);
-  return (
-    <View style={[styles.row, { height }]}>
-      <Piano {...range} {...noteHandlers} style={styles.piano} />
-      {range.octaveCount < MAX_OCTAVE && <OctaveButton />}
-    </View>
-  );
+  return <Piano {...range} {...noteHandlers} style={{ height }} />;
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.xs },
-  piano: { flex: 1 },
-});

@@ -42,21 +42,12 @@ export function SourceList({ onPaste }: { onPaste: () => void }): ReactNode {
       />
     );
   }
-  if (appSources === 'failed') {
-    return (
-      <StateMessage
-        icon="alert-circle-outline"
-        iconColor="warning"
-        title="Apps could not be listed"
-        message="The system did not answer."
-      >
-        <Button variant="primary" label="Try again" onPress={() => selectSource(null)} />
-      </StateMessage>
-    );
-  }
 
   const linkSources = linkChannels.map((channel) => ({ ...channel, kind: 'link' as const }));
-  const sources: ExternalSource[] = [...linkSources, ...appSources];
+  const sources: ExternalSource[] = [
+    ...linkSources,
+    ...(appSources === 'failed' ? [] : appSources),
+  ];
   const pasteButton = (
     <Button
       icon="clipboard-outline"
@@ -65,6 +56,19 @@ export function SourceList({ onPaste }: { onPaste: () => void }): ReactNode {
       style={styles.pasteButton}
     />
   );
+  if (appSources === 'failed' && sources.length === 0) {
+    return (
+      <StateMessage
+        icon="alert-circle-outline"
+        iconColor="warning"
+        title="Apps could not be listed"
+        message="The system did not answer."
+      >
+        <Button variant="primary" label="Try again" onPress={() => selectSource(null)} />
+        {pasteButton}
+      </StateMessage>
+    );
+  }
   if (sources.length === 0) {
     return (
       <StateMessage icon="apps-outline" title="No apps to record" message={text.empty}>

@@ -1,49 +1,33 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { TileGrid } from '../../components/TileGrid';
 import { useActions } from '../../hooks/useAppStore';
 import type { OpenSheet } from './sheets/SampleSheetName';
 
-type Props = { isCompact: boolean; onOpenSheet: OpenSheet };
+type Props = { isCompact: boolean; isDense: boolean; onOpenSheet: OpenSheet };
 
-export const EditTiles = memo(function EditTiles({ isCompact, onOpenSheet }: Props): ReactNode {
+export function EditTiles({ isCompact, isDense, onOpenSheet }: Props): ReactNode {
   const actions = useActions('sampleEditor');
+  const tiles = [
+    { icon: 'cut-outline', label: 'Cut', onPress: actions.cutSelection },
+    { icon: 'copy-outline', label: 'Copy', onPress: actions.copySelection },
+    { icon: 'clipboard-outline', label: 'Paste', onPress: actions.pasteClipboard },
+    { icon: 'crop-outline', label: 'Trim', onPress: actions.trimSelection },
+    { icon: 'resize-outline', label: 'Normalize', onPress: actions.normalizeSelection },
+    { icon: 'swap-horizontal-outline', label: 'Reverse', onPress: actions.reverseSelection },
+    { icon: 'trending-down-outline', label: 'Fade', onPress: () => onOpenSheet('fade') },
+    { icon: 'ellipsis-horizontal', label: 'More', onPress: () => onOpenSheet('tools') },
+  ] as const;
+
   return (
     <TileGrid columnCount={isCompact ? 4 : 8}>
-      <Button shape="tile" icon="cut-outline" label="Cut" onPress={actions.cutSelection} />
-      <Button shape="tile" icon="copy-outline" label="Copy" onPress={actions.copySelection} />
-      <Button
-        shape="tile"
-        icon="clipboard-outline"
-        label="Paste"
-        onPress={actions.pasteClipboard}
-      />
-      <Button shape="tile" icon="crop-outline" label="Trim" onPress={actions.trimSelection} />
-      <Button
-        shape="tile"
-        icon="resize-outline"
-        label="Normalize"
-        onPress={actions.normalizeSelection}
-      />
-      <Button
-        shape="tile"
-        icon="swap-horizontal-outline"
-        label="Reverse"
-        onPress={actions.reverseSelection}
-      />
-      <Button
-        shape="tile"
-        icon="trending-down-outline"
-        label="Fade"
-        onPress={() => onOpenSheet('fade')}
-      />
-      <Button
-        shape="tile"
-        icon="ellipsis-horizontal"
-        label="More"
-        onPress={() => onOpenSheet('tools')}
-      />
+      {tiles.map((tile) => (
+        <Button key={tile.label} shape="tile" style={isDense && styles.denseTile} {...tile} />
+      ))}
     </TileGrid>
   );
-});
+}
+
+const styles = StyleSheet.create({ denseTile: { minHeight: 48 } });

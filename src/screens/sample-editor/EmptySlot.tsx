@@ -40,13 +40,7 @@ export function EmptySlot({ onOpenSheet }: { onOpenSheet: OpenSheet }): ReactNod
         {actions.map(({ label, icon, description, onPress }, index) => (
           <Fragment key={label}>
             {index > 0 && <Divider />}
-            <ListRow
-              icon={icon}
-              title={label}
-              subtitle={description}
-
-              onPress={onPress}
-            />
+            <ListRow icon={icon} title={label} subtitle={description} onPress={onPress} />
           </Fragment>
         ))}
       </Card>

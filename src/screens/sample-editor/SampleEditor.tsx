@@ -9,11 +9,13 @@ import { EmptySlot } from './EmptySlot';
 import { SamplePiano } from './SamplePiano';
 import { SampleProperties } from './SampleProperties';
 import type { OpenSheet } from './sheets/SampleSheetName';
-import { useCurrentSample } from './useCurrentSample';
+import { useSampleSelector } from './useCurrentSample';
 import { Waveform } from './waveform/Waveform';
 
 /** The least width at which the tools and the properties each fit one row. */
 const REGULAR_MIN_WIDTH = 690;
+/** In a lower window, the tools and the piano shrink so that nothing needs scrolling. */
+const REGULAR_MIN_HEIGHT = 720;
 
 type Props = {
   /** The part of the window's width that a list beside the editor takes. */
@@ -23,23 +25,34 @@ type Props = {
 
 /** Fills its parent with the editor of the current slot, without a header. */
 export function SampleEditor({ sidebarWidth = 0, onOpenSheet }: Props): ReactNode {
-  const { sampleNumber, sample } = useCurrentSample();
+  const { data, sampleNumber } = useSampleSelector(({ data }, sampleNumber) => ({
+    data,
+    sampleNumber,
+  }));
+  const { width, height } = useWindowDimensions();
   const { isShort, isNarrow } = useLayout();
   const hasSideTools = isShort && !isNarrow;
-  const isCompact = useWindowDimensions().width - sidebarWidth < REGULAR_MIN_WIDTH || hasSideTools;
-  if (sample.data.length === 0) return <EmptySlot onOpenSheet={onOpenSheet} />;
+  const isCompact = width - sidebarWidth < REGULAR_MIN_WIDTH || hasSideTools;
+  const isDense = height < REGULAR_MIN_HEIGHT;
+  if (data.length === 0) return <EmptySlot onOpenSheet={onOpenSheet} />;
 
   const waveform = (
-    <Waveform key={sampleNumber} sample={sample} onPressLoopHandle={() => onOpenSheet('loop')} />
+    <Waveform key={sampleNumber} data={data} onPressLoopHandle={() => onOpenSheet('loop')} />
   );
   const tools = (
     <>
-      <EditTiles isCompact={isCompact} onOpenSheet={onOpenSheet} />
+      <EditTiles
+        isCompact={isCompact}
+        isDense={isDense && !hasSideTools}
+        onOpenSheet={onOpenSheet}
+      />
       <SampleProperties
         key={sampleNumber}
-        sample={sample}
         isCompact={isCompact}
-        style={hasSideTools && styles.sideProperties}
+        style={[
+          isCompact && isDense && styles.denseProperties,
+          hasSideTools && styles.sideProperties,
+        ]}
       />
     </>
   );
@@ -49,7 +62,7 @@ export function SampleEditor({ sidebarWidth = 0, onOpenSheet }: Props): ReactNod
       <View style={styles.row}>
         <View style={styles.column}>
           {waveform}
-          <SamplePiano />
+          <SamplePiano isDense={isDense} />
         </View>
         <ScrollView
           style={styles.sideTools}
@@ -67,7 +80,7 @@ export function SampleEditor({ sidebarWidth = 0, onOpenSheet }: Props): ReactNod
         {waveform}
         {tools}
       </ScrollView>
-      <SamplePiano />
+      <SamplePiano isDense={isDense} />
     </View>
   );
 }
@@ -76,6 +89,7 @@ const styles = StyleSheet.create({
   column: { flex: 1, gap: SPACING.sm },
   row: { flex: 1, flexDirection: 'row', gap: SPACING.sm },
   sideTools: { flexGrow: 0, width: 324 },
+  denseProperties: { paddingVertical: SPACING.sm },
   sideProperties: { flexGrow: 1 },
   scrollContent: { flexGrow: 1, gap: SPACING.sm },
 });

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -9,14 +9,11 @@ import { useLayout } from '../../hooks/useLayout';
 import { SPACING } from '../../theme/tokens';
 import { PreviewButton } from './PreviewButton';
 import type { OpenSheet } from './sheets/SampleSheetName';
+import { useSampleSelector } from './useCurrentSample';
 import { useOpenRecorder } from './useOpenRecorder';
 
-type Props = { hasData: boolean; onOpenSheet: OpenSheet };
-
-export const SampleHeaderActions = memo(function SampleHeaderActions({
-  hasData,
-  onOpenSheet,
-}: Props): ReactNode {
+export function SampleHeaderActions({ onOpenSheet }: { onOpenSheet: OpenSheet }): ReactNode {
+  const hasData = useSampleSelector((sample) => sample.data.length > 0);
   const { isNarrow } = useLayout();
   const openRecorder = useOpenRecorder();
   const variant = isNarrow ? 'plain' : 'secondary';
@@ -37,7 +34,7 @@ export const SampleHeaderActions = memo(function SampleHeaderActions({
       )}
     </HorizontalStack>
   );
-});
+}
 
 export function SampleHistoryButtons({ variant }: { variant: 'plain' | 'secondary' }): ReactNode {
   const { undoStack, redoStack } = useAppStore('document', (state) => state.sampleHistory);

@@ -1,43 +1,27 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Button } from '../../components/Button';
 import { HorizontalStack } from '../../components/HorizontalStack';
 import { Piano } from '../../components/piano/Piano';
-import { clampNumber } from '../../core/common/numbers';
 import { useActions, useAppStore } from '../../hooks/useAppStore';
 import { useLayout } from '../../hooks/useLayout';
-import { MAX_OCTAVE, MIN_OCTAVE } from '../../store/editor/EditorState';
+import { MAX_OCTAVE } from '../../store/editor/EditorState';
+import { OctaveButton } from '../pattern-editor/dock/OctaveButton';
+import { usePianoRange } from '../pattern-editor/dock/usePianoRange';
 import { PreviewButton } from './PreviewButton';
 
-/** Plays the current sample and writes no note. A narrow window has its Preview button here. */
-export const SamplePiano = memo(function SamplePiano(): ReactNode {
-  const { isNarrow, isShort } = useLayout();
-  const height = clampNumber(useWindowDimensions().height * 0.13, 72, 140);
-  const sampleNumber = useAppStore('editor', (editor) => editor.sampleNumber);
-  const octave = useAppStore('editor', (editor) => editor.octave);
-  const { setOctave } = useActions('editor');
-  const { startPreview, stopPreview } = useActions('playback');
-  const hasOneOctave = isNarrow || isShort;
+const WINDOW_HEIGHT_FRACTION = 0.13;
+const DENSE_HEIGHT = 72;
+const MAX_HEIGHT = 140;
 
-  const piano = (
-    <Piano
-      firstOctave={hasOneOctave ? octave : MIN_OCTAVE}
-      octaveCount={hasOneOctave ? 1 : MAX_OCTAVE}
-      onNoteOn={(note) => startPreview(`sample-piano:${note}`, { sample: sampleNumber, note })}
-      onNoteOff={(note) => stopPreview(`sample-piano:${note}`)}
-      style={[styles.fill, { height }]}
-    />
-  );
-  const octaveButton = hasOneOctave && (
-    <Button
-      label={`Oct ${octave}`}
-      aria-label={`Octave ${octave}`}
-      accessibilityHint="Switches the piano to the next octave"
-      onPress={() => setOctave(octave === MAX_OCTAVE ? MIN_OCTAVE : octave + 1)}
-      style={styles.octaveButton}
-    />
-  );
+/** Plays the current sample and writes no note. A narrow window has its Preview button here. */
+export function SamplePiano({ isDense }: { isDense: boolean }): ReactNode {
+  const { isNarrow } = useLayout();
+  const regularHeight = Math.min(useWindowDimensions().height * WINDOW_HEIGHT_FRACTION, MAX_HEIGHT);
+  const range = usePianoRange();
+  const sampleNumber = useAppStore('editor', (editor) => editor.sampleNumber);
+  const { startPreview, stopPreview } = useActions('playback');
+  const octaveButton = range.octaveCount < MAX_OCTAVE && <OctaveButton shape="pill" />;
 
   return (
     <>
@@ -48,11 +32,16 @@ export const SamplePiano = memo(function SamplePiano(): ReactNode {
         </HorizontalStack>
       )}
       <HorizontalStack>
-        {piano}
+        <Piano
+          {...range}
+          onNoteOn={(note) => startPreview(`sample-piano:${note}`, { sample: sampleNumber, note })}
+          onNoteOff={(note) => stopPreview(`sample-piano:${note}`)}
+          style={[styles.fill, { height: isDense ? DENSE_HEIGHT : regularHeight }]}
+        />
         {!isNarrow && octaveButton}
       </HorizontalStack>
     </>
   );
-});
+}
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, octaveButton: { minWidth: 94 } });
+const styles = StyleSheet.create({ fill: { flex: 1 } });

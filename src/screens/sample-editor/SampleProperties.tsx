@@ -9,9 +9,10 @@ import { SliderField } from '../../components/SliderField';
 import { SwitchIndicator } from '../../components/SwitchIndicator';
 import { Touchable } from '../../components/Touchable';
 import { formatCount, formatSigned } from '../../core/common/formatting';
-import { MAX_FINETUNE, MAX_VOLUME, MIN_FINETUNE, type Sample } from '../../core/mod-format/Module';
+import { MAX_FINETUNE, MAX_VOLUME, MIN_FINETUNE } from '../../core/mod-format/Module';
 import { useActions } from '../../hooks/useAppStore';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
+import { useSampleSelector } from './useCurrentSample';
 
 const SLIDERS = [
   { field: 'volume', label: 'Volume', minimum: 0, maximum: MAX_VOLUME },
@@ -24,49 +25,19 @@ const SLIDERS = [
   },
 ] as const;
 
-type Props = { sample: Sample; isCompact: boolean; style: StyleProp<ViewStyle> };
+type Props = { isCompact: boolean; style: StyleProp<ViewStyle> };
 
-export function SampleProperties({ sample, isCompact, style }: Props): ReactNode {
-  const { setSampleField, setLoopEnabled, findLoop } = useActions('sampleEditor');
-  const mergeKey = useRef(Symbol('slide'));
-  const isLooped = sample.loopLength > 0;
-
-  function startUndoStep(): void {
-    mergeKey.current = Symbol('slide');
-  }
-
+export function SampleProperties({ isCompact, style }: Props): ReactNode {
+  const { findLoop } = useActions('sampleEditor');
   return (
     <Card style={[isCompact ? styles.compactCard : styles.regularCard, style]}>
       <HorizontalStack gap={SPACING.xxl} style={!isCompact && styles.fill}>
-        {SLIDERS.map(({ field, ...sliderProps }) => (
-          <SliderField
-            key={field}
-            value={sample[field]}
-            onSlidingStart={startUndoStep}
-            onChange={(value) => setSampleField(field, value, mergeKey.current)}
-            style={styles.fill}
-            {...sliderProps}
-          />
+        {SLIDERS.map((slider) => (
+          <FieldSlider key={slider.field} {...slider} />
         ))}
       </HorizontalStack>
       <HorizontalStack gap={SPACING.md}>
-        <Touchable
-          role="switch"
-          aria-label="Loop"
-          aria-checked={isLooped}
-          onPress={() => setLoopEnabled(!isLooped)}
-          style={styles.loopSwitch}
-        >
-          <View style={styles.loopLabel}>
-            <AppText variant="row" isCompact>
-              Loop
-            </AppText>
-            <AppText variant="caption" color="textMuted" isCompact>
-              {isLooped ? formatCount(sample.loopLength, 'byte') : 'Plays once'}
-            </AppText>
-          </View>
-          <SwitchIndicator isOn={isLooped} />
-        </Touchable>
+        <LoopSwitch />
         <Button
           shape="tool"
           icon="sparkles-outline"
@@ -75,6 +46,58 @@ export function SampleProperties({ sample, isCompact, style }: Props): ReactNode
         />
       </HorizontalStack>
     </Card>
+  );
+}
+
+/** One drag is one undo step. */
+function FieldSlider({ field, ...sliderProps }: (typeof SLIDERS)[number]): ReactNode {
+  const value = useSampleSelector((sample) => sample[field]);
+  const { setSampleField } = useActions('sampleEditor');
+  const mergeKey = useRef(Symbol(field));
+
+  function startUndoStep(): void {
+    mergeKey.current = Symbol(field);
+  }
+
+  return (
+    <SliderField
+      value={value}
+      onSlidingStart={startUndoStep}
+      onChange={(newValue) => setSampleField(field, newValue, mergeKey.current)}
+      style={styles.fill}
+      {...sliderProps}
+    />
+  );
+}
+
+function LoopSwitch(): ReactNode {
+  const isLooped = useSampleSelector((sample) => sample.loopLength > 0);
+  const { setLoopEnabled } = useActions('sampleEditor');
+  return (
+    <Touchable
+      role="switch"
+      aria-label="Loop"
+      aria-checked={isLooped}
+      onPress={() => setLoopEnabled(!isLooped)}
+      style={styles.loopSwitch}
+    >
+      <View style={styles.loopLabel}>
+        <AppText variant="row" isCompact>
+          Loop
+        </AppText>
+        <LoopLengthText />
+      </View>
+      <SwitchIndicator isOn={isLooped} />
+    </Touchable>
+  );
+}
+
+function LoopLengthText(): ReactNode {
+  const loopLength = useSampleSelector((sample) => sample.loopLength);
+  return (
+    <AppText variant="caption" color="textMuted" isCompact>
+      {loopLength > 0 ? formatCount(loopLength, 'byte') : 'Plays once'}
+    </AppText>
   );
 }
 

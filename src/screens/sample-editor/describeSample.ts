@@ -1,4 +1,5 @@
 import { formatCount, formatTwoDigits } from '../../core/common/formatting';
+import { getSampleLabel } from '../../core/mod-format/getSampleLabel';
 import type { Sample } from '../../core/mod-format/Module';
 import { BASE_SAMPLE_RATE } from '../../core/mod-format/notes';
 
@@ -9,7 +10,12 @@ export function describeLength(byteCount: number): string {
   return `${formatCount(byteCount, 'byte')} · ${duration}`;
 }
 
-export function describeSlot(sampleNumber: number, { data }: Sample): string {
+export function describeSlot(
+  sample: Sample,
+  sampleNumber: number,
+): { title: string; subtitle: string } {
+  const { length } = sample.data;
   const slotName = `Slot ${formatTwoDigits(sampleNumber)}`;
-  return data.length > 0 ? `${slotName} · ${describeLength(data.length)}` : slotName;
+  const subtitle = length > 0 ? `${slotName} · ${describeLength(length)}` : slotName;
+  return { title: getSampleLabel(sample), subtitle };
 }

@@ -7,11 +7,14 @@ import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
 import { HorizontalStack, Spacer } from '../../components/HorizontalStack';
 import { formatFileSize } from '../../core/common/formatting';
-import type { Sample } from '../../core/mod-format/Module';
+import { createRange } from '../../core/common/numbers';
+import { type Sample, SAMPLE_SLOT_COUNT } from '../../core/mod-format/Module';
 import { useAppStore } from '../../hooks/useAppStore';
 import { SPACING } from '../../theme/tokens';
 import { SampleHistoryButtons } from '../sample-editor/SampleHeaderActions';
 import { SampleRow } from './SampleRow';
+
+const SAMPLE_NUMBERS = createRange(SAMPLE_SLOT_COUNT).map((index) => index + 1);
 
 type Props = {
   /** The list is shown without the editor, so it has its own Undo, Redo and action buttons. */
@@ -28,9 +31,9 @@ function describeUsage(samples: readonly Sample[]): string {
 }
 
 export function SampleList({ isStandalone, onPressSlot, onOpenActions, style }: Props): ReactNode {
-  const samples = useAppStore('document', ({ module }) => module.samples);
+  const usageText = useAppStore('document', ({ module }) => describeUsage(module.samples));
   const currentIndex = useAppStore('editor', ({ sampleNumber }) => sampleNumber - 1);
-  const list = useRef<FlashListRef<Sample>>(null);
+  const list = useRef<FlashListRef<number>>(null);
   const [isLoaded, setIsLoaded] = useState(false);
 
   // Undo, the keyboard and the pattern editor can select a slot that is scrolled out of view.
@@ -45,7 +48,7 @@ export function SampleList({ isStandalone, onPressSlot, onOpenActions, style }: 
     <Card style={style}>
       <HorizontalStack gap={0} style={styles.header}>
         <AppText role="heading" variant="overline" color="textMuted" isCompact>
-          {describeUsage(samples)}
+          {usageText}
         </AppText>
         <Spacer />
         {isStandalone && <SampleHistoryButtons variant="plain" />}
@@ -53,13 +56,12 @@ export function SampleList({ isStandalone, onPressSlot, onOpenActions, style }: 
       <Divider />
       <FlashList
         ref={list}
-        data={samples}
+        data={SAMPLE_NUMBERS}
         ItemSeparatorComponent={Divider}
         onLoad={() => setIsLoaded(true)}
         renderItem={({ item, index }) => (
           <SampleRow
-            sample={item}
-            sampleNumber={index + 1}
+            sampleNumber={item}
             isSelected={index === currentIndex}
             hasActionsButton={isStandalone}
             onPress={onPressSlot}

@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
 import { AppText } from '../../components/AppText';
 import { HorizontalStack } from '../../components/HorizontalStack';
@@ -10,10 +11,10 @@ import { SampleThumbnail } from '../../components/SampleThumbnail';
 import { formatInteger, formatSigned, formatTwoDigits } from '../../core/common/formatting';
 import { getSampleLabel } from '../../core/mod-format/getSampleLabel';
 import type { Sample } from '../../core/mod-format/Module';
+import { useAppStore } from '../../hooks/useAppStore';
 import { usePalette } from '../../theme/ThemeProvider';
 
 type Props = {
-  sample: Sample;
   sampleNumber: number;
   isSelected: boolean;
   /** Off where the editor beside the list has that button. An empty slot always has one. */
@@ -22,12 +23,16 @@ type Props = {
   onOpenActions: (sampleNumber: number) => void;
 };
 
-function describeProperties({ data, volume, finetune }: Sample): string {
-  return `${formatInteger(data.length)} B · Vol ${volume} · Fine ${formatSigned(finetune)}`;
+type RowValues = { label: string; subtitle?: string; isLooped: boolean; data: Int8Array };
+
+function getRowValues(sample: Sample): RowValues {
+  const { data, volume, finetune, loopLength } = sample;
+  const properties = `${formatInteger(data.length)} B · Vol ${volume} · Fine ${formatSigned(finetune)}`;
+  const subtitle = data.length > 0 ? properties : undefined;
+  return { label: getSampleLabel(sample), subtitle, isLooped: loopLength > 0, data };
 }
 
 export const SampleRow = memo(function SampleRow({
-  sample,
   sampleNumber,
   isSelected,
   hasActionsButton,
@@ -35,17 +40,19 @@ export const SampleRow = memo(function SampleRow({
   onOpenActions,
 }: Props): ReactNode {
   const palette = usePalette();
+  const { label, subtitle, isLooped, data } = useAppStore(
+    'document',
+    useShallow(({ module }) => getRowValues(module.samples[sampleNumber - 1])),
+  );
   const numberText = formatTwoDigits(sampleNumber);
-  const hasData = sample.data.length > 0;
-  const isLooped = sample.loopLength > 0;
-  const subtitle = hasData ? describeProperties(sample) : undefined;
+  const hasData = data.length > 0;
 
   return (
     <ListRow
-      title={getSampleLabel(sample)}
+      title={label}
       titleColor={hasData ? 'text' : 'textMuted'}
       subtitle={subtitle}
-      aria-label={`${numberText} ${getSampleLabel(sample)}`}
+      aria-label={`${numberText} ${label}`}
       accessibilityHint={isLooped ? `${subtitle} · Looped` : subtitle}
       isSelected={isSelected}
       leading={
@@ -58,7 +65,7 @@ export const SampleRow = memo(function SampleRow({
           <HorizontalStack>
             {isLooped && <Icon name="repeat" size={16} color="accent" />}
             <SampleThumbnail
-              sample={sample}
+              sample={{ data }}
               width={42}
               height={24}
               color={isSelected ? palette.accent : palette.textMuted}

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { HorizontalStack } from '../../components/HorizontalStack';
-import { getSampleLabel } from '../../core/mod-format/getSampleLabel';
 import { useActions } from '../../hooks/useAppStore';
 import { useLayout } from '../../hooks/useLayout';
 import { useStableCallback } from '../../hooks/useStableCallback';
@@ -14,7 +13,7 @@ import { SampleEditor } from '../sample-editor/SampleEditor';
 import { SampleHeaderActions } from '../sample-editor/SampleHeaderActions';
 import type { OpenSheet, SampleSheetName } from '../sample-editor/sheets/SampleSheetName';
 import { SampleSheets } from '../sample-editor/sheets/SampleSheets';
-import { useCurrentSample } from '../sample-editor/useCurrentSample';
+import { useSampleSelector } from '../sample-editor/useCurrentSample';
 import { SampleList } from './SampleList';
 
 const LIST_WIDTH = 320;
@@ -50,19 +49,19 @@ export function SamplesTab(): ReactNode {
 }
 
 function EditorPane({ onOpenSheet }: { onOpenSheet: OpenSheet }): ReactNode {
-  const { sampleNumber, sample } = useCurrentSample();
+  const { title, subtitle } = useSampleSelector(describeSlot);
   return (
     <View style={styles.editorPane}>
       <HorizontalStack>
         <View style={styles.titles}>
           <AppText role="heading" variant="title" isCompact>
-            {getSampleLabel(sample)}
+            {title}
           </AppText>
           <AppText variant="caption" color="textMuted" isCompact>
-            {describeSlot(sampleNumber, sample)}
+            {subtitle}
           </AppText>
         </View>
-        <SampleHeaderActions hasData={sample.data.length > 0} onOpenSheet={onOpenSheet} />
+        <SampleHeaderActions onOpenSheet={onOpenSheet} />
       </HorizontalStack>
       <SampleEditor sidebarWidth={LIST_WIDTH} onOpenSheet={onOpenSheet} />
     </View>

@@ -1,6 +1,7 @@
 import { createFakeServices } from '../../../dev/createFakeServices';
 import { createToneSignal, SILENT_SIGNAL } from '../../../dev/fakes/ScriptedInput';
 import { buildModule } from '../../../test/support/buildModule';
+import { createTone } from '../../../test/support/signals';
 import { MAX_SAMPLE_LENGTH } from '../../core/mod-format/Module';
 import { BASE_SAMPLE_RATE } from '../../core/mod-format/notes';
 import { createStores } from '../createStores';
@@ -75,6 +76,14 @@ describe('recording', () => {
     await openRecorder();
     await recordAudio(500);
     expect(getRecorder().phase).toBe('silent');
+  });
+
+  test('that waits for sound starts when Start on sound is turned off', async () => {
+    services.microphone.input.signal = SILENT_SIGNAL;
+    await openRecorder();
+    await startRecording(300);
+    getRecorder().setStartsOnSound(false);
+    expect(getRecorder().phase).toBe('recording');
   });
 
   test('at full scale is marked as clipped', async () => {
@@ -231,6 +240,19 @@ describe('another app', () => {
     services.system.setForeground(false);
     await recordAudio(300);
     expect(getRecordingSeconds()).toBeCloseTo(0.3);
+  });
+
+  test('is recorded up to a full slot while timers are suspended, as on Android', async () => {
+    const openSource = jest.spyOn(services.audioShare, 'openSource');
+    await openAppSource();
+    const [, { onAudio }] = openSource.mock.calls[0];
+    const block = { sampleRate: BASE_SAMPLE_RATE, channelData: [createTone({ frequencyHz: 440 })] };
+    getRecorder().startRecording();
+    services.system.setForeground(false);
+    for (let second = 0; second < 10; second++) onAudio(block);
+    services.system.setForeground(true);
+    await waitForConversion();
+    expect(getRecorder().recording.plainSample.data).toHaveLength(MAX_SAMPLE_LENGTH);
   });
 
   test('stays open between recordings', async () => {

@@ -62,6 +62,7 @@ export function createRecorderStore(dependencies: Dependencies): RecorderStore {
         return;
       }
       input.closeInput();
+      if (get().appSources === 'failed') set({ appSources: 'loading' });
       audioShare.listSources().then(
         (appSources) => set({ appSources }),
         () => set({ appSources: 'failed' }),
@@ -137,7 +138,10 @@ export function createRecorderStore(dependencies: Dependencies): RecorderStore {
       showSourceInterface() {
         audioShare.showSourceInterface().catch(() => showToast(INTERFACE_UNAVAILABLE_TOAST));
       },
-      setStartsOnSound: (startsOnSound) => set({ startsOnSound }),
+      setStartsOnSound(startsOnSound) {
+        set({ startsOnSound });
+        if (get().phase === 'armed') recordingActions.startRecording();
+      },
       keepRecording(sampleNumber) {
         const { recording } = get();
         if (!recording) return;

@@ -27,7 +27,10 @@ export type SampleEditorContext = SampleEditorDependencies & {
   set(changes: Partial<SampleEditorValues>): void;
 };
 
-export function getCurrentSample({ document, editor }: SampleEditorContext): Sample {
+export function getCurrentSample({
+  document,
+  editor,
+}: Pick<SampleEditorContext, 'document' | 'editor'>): Sample {
   return document.getState().module.samples[editor.getState().sampleNumber - 1];
 }
 

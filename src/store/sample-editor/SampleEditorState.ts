@@ -1,6 +1,5 @@
 import type { Sample } from '../../core/mod-format/Module';
-import type { FrameRange } from '../../core/sampling/FrameRange';
-import type { LoopEdge } from '../../core/sampling/sampleLoop';
+import type { FrameRange, RangeEdge } from '../../core/sampling/FrameRange';
 
 export type SampleEditorValues = {
   /** Even offsets into the current sample. An empty range is the cursor. */
@@ -17,6 +16,8 @@ export type SampleEditorValues = {
 export type DataActions = {
   /** The offsets can be in either order, fractional or out of range. */
   setSelection(anchorOffset: number, focusOffset: number): void;
+  /** Moves one edge of the selection or, without one, of the whole sample. It never snaps. */
+  setSelectionEdge(edge: RangeEdge, offset: number): void;
   clearSelection(): void;
   cutSelection(): void;
   copySelection(): void;
@@ -35,9 +36,9 @@ export type DataActions = {
 export type LoopActions = {
   /** A new loop covers the selection or the whole sample. */
   setLoopEnabled(isEnabled: boolean): void;
-  setLoopEdge(edge: LoopEdge, offset: number, mergeKey?: unknown): void;
+  setLoopEdge(edge: RangeEdge, offset: number, mergeKey?: unknown): void;
   /** Like `setLoopEdge`, but follows `isSnapEnabled`. */
-  dragLoopEdge(edge: LoopEdge, offset: number, mergeKey: unknown): void;
+  dragLoopEdge(edge: RangeEdge, offset: number, mergeKey: unknown): void;
   setSnapEnabled(isSnapEnabled: boolean): void;
   /** Searches the selection or, without one, the sustained part of the sample. */
   findLoop(): Promise<void>;

@@ -1,4 +1,6 @@
 import { formatCount } from '../../core/common/formatting';
+import { clampNumber } from '../../core/common/numbers';
+import { getFullRange, roundToEven } from '../../core/sampling/FrameRange';
 import {
   amplifyRange,
   deleteRange,
@@ -67,6 +69,12 @@ export function createDataActions(context: SampleEditorContext, tasks: TaskRunne
       const start = snapOffset(context, Math.min(anchorOffset, focusOffset));
       const end = snapOffset(context, Math.max(anchorOffset, focusOffset));
       set({ selection: { start, end } });
+    },
+    setSelectionEdge(edge, offset) {
+      const { data } = getCurrentSample(context);
+      const range = get().selection ?? getFullRange(data);
+      const [minimum, maximum] = edge === 'start' ? [0, range.end] : [range.start, data.length];
+      set({ selection: { ...range, [edge]: clampNumber(roundToEven(offset), minimum, maximum) } });
     },
     clearSelection: () => set({ selection: null }),
     cutSelection() {

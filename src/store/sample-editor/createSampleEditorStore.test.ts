@@ -58,6 +58,12 @@ describe('selection', () => {
     expect(stores.sampleEditor.getState().selection).toEqual({ start: 2, end: 8 });
   });
 
+  test('an edge stops at the other edge', () => {
+    actions.setSelection(2, 4);
+    actions.setSelectionEdge('start', 6);
+    expect(stores.sampleEditor.getState().selection).toEqual({ start: 4, end: 4 });
+  });
+
   test('is dropped when undo changes the length of the data', () => {
     actions.copySelection();
     actions.pasteClipboard();

@@ -5,7 +5,7 @@ import { Stepper } from '../../../components/Stepper';
 import { TileGrid } from '../../../components/TileGrid';
 import { formatInteger } from '../../../core/common/formatting';
 import { MIN_LOOP_LENGTH } from '../../../core/mod-format/Module';
-import { LOOP_STEP } from '../../../core/sampling/sampleLoop';
+import { OFFSET_STEP } from '../../../core/sampling/FrameRange';
 import { useActions } from '../../../hooks/useAppStore';
 import { describeLength } from '../describeSample';
 import { useCurrentSample } from '../useCurrentSample';
@@ -25,7 +25,7 @@ export function LoopSheet({ onClose }: { onClose: () => void }): ReactNode {
           value={loopStart}
           minimum={0}
           maximum={loopEnd - MIN_LOOP_LENGTH}
-          step={LOOP_STEP}
+          step={OFFSET_STEP}
           formatValue={formatInteger}
           onChange={(offset) => setLoopEdge('start', offset, mergeKey)}
         />
@@ -34,7 +34,7 @@ export function LoopSheet({ onClose }: { onClose: () => void }): ReactNode {
           value={loopEnd}
           minimum={loopStart + MIN_LOOP_LENGTH}
           maximum={data.length}
-          step={LOOP_STEP}
+          step={OFFSET_STEP}
           formatValue={formatInteger}
           onChange={(offset) => setLoopEdge('end', offset, mergeKey)}
         />

@@ -5,7 +5,7 @@ import type { LibraryEntry } from '../../../core/library/LibraryEntry';
 import { MAX_SAMPLE_NAME_LENGTH } from '../../../core/mod-format/Module';
 import { useActions, useAppStore } from '../../../hooks/useAppStore';
 import { ModulePickerSheet } from '../../library/ModulePickerSheet';
-import { useCurrentSample } from '../useCurrentSample';
+import { useSampleSelector } from '../useCurrentSample';
 import { FadeSheet } from './FadeSheet';
 import { GainSheet } from './GainSheet';
 import { LoopSheet } from './LoopSheet';
@@ -22,7 +22,7 @@ type Props = {
 
 /** Shows the sheet or dialog with `sheetName` for the current slot. */
 export function SampleSheets({ sheetName, onChange }: Props): ReactNode {
-  const { sample } = useCurrentSample();
+  const sampleName = useSampleSelector((sample) => sample.name);
   const moduleId = useAppStore('document', (state) => state.moduleId);
   const { renameSample } = useActions('sampleEditor');
   const [sourceEntry, setSourceEntry] = useState<LibraryEntry | null>(null);
@@ -44,7 +44,7 @@ export function SampleSheets({ sheetName, onChange }: Props): ReactNode {
           icon="pencil-outline"
           title="Rename sample"
           fieldLabel="Name"
-          initialText={sample.name}
+          initialText={sampleName}
           maxLength={MAX_SAMPLE_NAME_LENGTH}
           submitLabel="Rename"
           onSubmit={renameSample}

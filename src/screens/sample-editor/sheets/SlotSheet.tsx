@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { ActionSheet, type SheetAction } from '../../../components/overlays/ActionSheet';
 import { SampleThumbnail } from '../../../components/SampleThumbnail';
-import { getSampleLabel } from '../../../core/mod-format/getSampleLabel';
 import { useActions } from '../../../hooks/useAppStore';
 import { createStyleHook } from '../../../theme/createStyleHook';
 import { getTint } from '../../../theme/palettes';
@@ -48,8 +47,7 @@ export function SlotSheet({ onOpenSheet, onClose }: Props): ReactNode {
 
   return (
     <ActionSheet
-      title={getSampleLabel(sample)}
-      subtitle={describeSlot(sampleNumber, sample)}
+      {...describeSlot(sample, sampleNumber)}
       leading={
         <View style={styles.artwork}>
           <SampleThumbnail sample={sample} width={33} height={26} color={palette.accent} />

@@ -2,14 +2,21 @@ import type { ReactNode } from 'react';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import { useAnimationFrames } from '../../../hooks/useAnimationFrames';
-import { useActions } from '../../../hooks/useAppStore';
+import { useActions, useAppStore } from '../../../hooks/useAppStore';
 import { createStyleHook } from '../../../theme/createStyleHook';
-import { convertOffsetToX, type Viewport } from './viewport';
 
-const HIDDEN_X = -10;
+const HIDDEN_X = -100;
 
-/** Follows the audible byte of a preview on every frame while it is mounted, without rendering. */
-export function Playhead({ viewport }: { viewport: Viewport }): ReactNode {
+type Props = { getX: (offset: number) => number };
+
+/** Marks the audible byte while a preview plays. The parent must clip its children. */
+export function Playhead({ getX }: Props): ReactNode {
+  const isPreviewing = useAppStore('playback', ({ previewIds }) => previewIds.length > 0);
+  return isPreviewing && <MovingPlayhead getX={getX} />;
+}
+
+/** Moves on every frame without rendering. */
+function MovingPlayhead({ getX }: Props): ReactNode {
   const styles = useStyles();
   const { getPreviewPlayhead } = useActions('playback');
   const x = useSharedValue(HIDDEN_X);
@@ -17,7 +24,7 @@ export function Playhead({ viewport }: { viewport: Viewport }): ReactNode {
 
   useAnimationFrames(true, () => {
     const offset = getPreviewPlayhead();
-    x.set(offset === null ? HIDDEN_X : convertOffsetToX(viewport, offset));
+    x.set(offset === null ? HIDDEN_X : getX(offset));
   });
 
   return <Animated.View testID="playhead" style={[styles.playhead, position]} />;

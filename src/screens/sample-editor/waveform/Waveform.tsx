@@ -2,7 +2,6 @@ import { type ReactNode, useMemo, useState } from 'react';
 
 import { HorizontalStack } from '../../../components/HorizontalStack';
 import { IconButton } from '../../../components/IconButton';
-import type { Sample } from '../../../core/mod-format/Module';
 import { type FrameRange, getRangeLength } from '../../../core/sampling/FrameRange';
 import { useStores } from '../../../hooks/useAppStore';
 import { createRangeAround, fitRange, MIN_VISIBLE_LENGTH } from './viewport';
@@ -13,12 +12,12 @@ const ZOOM_FACTOR = 3;
 /** Fits any sample, so that a view that is zoomed out stays so when the sample grows. */
 const UNLIMITED_RANGE: FrameRange = { start: 0, end: Infinity };
 
-type Props = { sample: Sample; onPressLoopHandle: () => void };
+type Props = { data: Int8Array; onPressLoopHandle: () => void };
 
-/** The zoomable waveform above its overview strip. `sample` must have data. */
-export function Waveform({ sample, onPressLoopHandle }: Props): ReactNode {
+/** The zoomable waveform above its overview strip. `data` must not be empty. */
+export function Waveform({ data, onPressLoopHandle }: Props): ReactNode {
   const { sampleEditor } = useStores();
-  const sampleLength = sample.data.length;
+  const sampleLength = data.length;
   const [requestedRange, setRequestedRange] = useState(UNLIMITED_RANGE);
   const visibleRange = useMemo(
     () => fitRange(requestedRange, sampleLength),
@@ -43,18 +42,14 @@ export function Waveform({ sample, onPressLoopHandle }: Props): ReactNode {
   return (
     <>
       <WaveformDetail
-        sample={sample}
+        data={data}
         visibleRange={visibleRange}
         onVisibleRangeChange={showRange}
         onScroll={scrollToOffset}
         onPressLoopHandle={onPressLoopHandle}
       />
       <HorizontalStack gap={6}>
-        <WaveformOverview
-          data={sample.data}
-          visibleRange={visibleRange}
-          onScroll={scrollToOffset}
-        />
+        <WaveformOverview data={data} visibleRange={visibleRange} onScroll={scrollToOffset} />
         <IconButton
           icon="remove"
           label="Zoom out"

@@ -51,12 +51,7 @@ export function WaveformOverview({ data, visibleRange, onScroll }: Props): React
             />
           )}
           {getRangeLength(visibleRange) < data.length && (
-            <RangeHighlight
-              range={visibleRange}
-              viewport={viewport}
-              color={palette.text}
-              edgeWidth={2}
-            />
+            <RangeHighlight range={visibleRange} viewport={viewport} color="text" />
           )}
         </View>
       </GestureDetector>

@@ -12,7 +12,7 @@ const STEP_WIDTH = 1.5;
 const AMPLITUDE_RATIO = 0.8;
 
 /** SVG path data, to be stroked with round caps. `stemPath` joins the bars to the zero line. */
-export type WaveformPath = { path: string; stemPath?: string; strokeWidth: number };
+type WaveformPath = { path: string; stemPath?: string; strokeWidth: number };
 
 type Axes = { formatX(offset: number): string; formatY(level: number): string };
 

@@ -1,12 +1,11 @@
 import { clampNumber } from '../../../core/common/numbers';
-import type { FrameRange } from '../../../core/sampling/FrameRange';
-import type { LoopEdge } from '../../../core/sampling/sampleLoop';
+import type { FrameRange, RangeEdge } from '../../../core/sampling/FrameRange';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../../theme/tokens';
 import { clampToVisibleRange, convertOffsetToX, type Viewport } from './viewport';
 
 export const HANDLE_WIDTH = 72;
 
-export type HandlePosition = { left: number; top: number };
+type HandlePosition = { left: number; top: number };
 
 /**
  * Hangs each handle inward from its loop point, or from the plot's edge while that point is out
@@ -15,7 +14,7 @@ export type HandlePosition = { left: number; top: number };
 export function layOutLoopHandles(
   viewport: Viewport,
   loop: FrameRange,
-): Record<LoopEdge, HandlePosition> {
+): Record<RangeEdge, HandlePosition> {
   function getLeft(offset: number, shift: number): number {
     const x = convertOffsetToX(viewport, clampToVisibleRange(viewport, offset));
     return clampNumber(x + shift, 0, viewport.width - HANDLE_WIDTH);

@@ -6,7 +6,7 @@ import {
 } from 'react-native-gesture-handler';
 
 import { type FrameRange, getRangeLength } from '../../../core/sampling/FrameRange';
-import { useActions } from '../../../hooks/useAppStore';
+import { useActions, useStores } from '../../../hooks/useAppStore';
 import { TOUCH_TARGET_SIZE } from '../../../theme/tokens';
 import { createHorizontalPan, createTap } from './gestures';
 import {
@@ -16,6 +16,8 @@ import {
   createRangeAround,
   type Viewport,
 } from './viewport';
+
+type TouchStart = { anchorOffset: number; selection: FrameRange | null };
 
 /** A drag that starts on an edge of the selection moves that edge, so the other one is its anchor. */
 function findAnchorOffset(viewport: Viewport, selection: FrameRange | null, x: number): number {
@@ -30,11 +32,11 @@ function findAnchorOffset(viewport: Viewport, selection: FrameRange | null, x: n
 /** A tap sets the cursor, a drag selects, and two fingers zoom and scroll. */
 export function useWaveformGesture(
   viewport: Viewport,
-  selection: FrameRange | null,
   onVisibleRangeChange: (visibleRange: FrameRange) => void,
 ): ComposedGesture {
   const { setSelection, clearSelection } = useActions('sampleEditor');
-  const touchStart = useRef({ anchorOffset: 0, selection });
+  const { sampleEditor } = useStores();
+  const touchStart = useRef<TouchStart>({ anchorOffset: 0, selection: null });
   /** Null until the current touch becomes a pinch, which then suppresses the tap and the pan. */
   const pinchStart = useRef<{ focalOffset: number; visibleLength: number } | null>(null);
   const focalX = useRef(0);
@@ -50,6 +52,7 @@ export function useWaveformGesture(
 
   const pan = createHorizontalPan('waveform-pan')
     .onBegin(({ x }) => {
+      const { selection } = sampleEditor.getState();
       touchStart.current = { anchorOffset: findAnchorOffset(viewport, selection, x), selection };
       pinchStart.current = null;
     })
@@ -70,7 +73,7 @@ export function useWaveformGesture(
       };
       // The first finger often starts a selection before the second one lands.
       const previousSelection = touchStart.current.selection;
-      if (previousSelection === selection) return;
+      if (previousSelection === sampleEditor.getState().selection) return;
       if (previousSelection) setSelection(previousSelection.start, previousSelection.end);
       else clearSelection();
     })
