@@ -68,15 +68,15 @@ describe('filters', () => {
     },
   );
 
-  test('each audible alias of a sawtooth at period 143 is 50 dB below the fundamental', () => {
+  test('the audible aliases of a sawtooth at period 143 sum to less than -50 dB', () => {
     const data = Int8Array.from(createRange(32), (index) => index * 8 - 124);
     const module = buildSong(['G-3 01'], { samples: [buildSample({ data, loopLength: 32 })] });
     const frames = renderSides(module, 'a500')[0].subarray(-8192);
-    const harmonicsHz = createRange(128).map((index) => ((index + 1) * PAULA_CLOCK_HZ) / 143 / 32);
+    const harmonicsHz = createRange(256).map((index) => ((index + 1) * PAULA_CLOCK_HZ) / 143 / 32);
     const isAudible = (hz) => Math.abs(hz - SAMPLE_RATE * Math.round(hz / SAMPLE_RATE)) < 20_000;
     const aliasesHz = harmonicsHz.filter((hz) => hz > SAMPLE_RATE / 2 && isAudible(hz));
 
-    const aliasAmplitude = Math.max(...aliasesHz.map((hz) => measureAmplitude(frames, hz)));
+    const aliasAmplitude = Math.hypot(...aliasesHz.map((hz) => measureAmplitude(frames, hz)));
     const aliasingDb = 20 * Math.log10(aliasAmplitude / measureAmplitude(frames, harmonicsHz[0]));
     expect(aliasingDb).toBeLessThan(-50);
   });

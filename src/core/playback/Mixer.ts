@@ -23,7 +23,7 @@ import { addLinearVoice, addStep, addSteppedVoice, type VoiceSpan } from './voic
 /** The magnitude of the lowest byte at full volume. */
 export const VOICE_FULL_SCALE = 128 * MAX_VOLUME;
 
-/** Leaves room for the overshoot of the high-pass filter, for `8xx` panning and for previews. */
+/** The high-pass filter can double a peak, and so can `8xx` by moving every voice to one side. */
 const SIDE_PEAK_LEVEL = 0.5;
 
 export type SoundSettings = Readonly<{
@@ -39,8 +39,8 @@ export type Mixer = {
   settings: SoundSettings;
   /** The part of each bus that reaches into the next block. */
   busTails: readonly number[];
-  /** Left and right, before and then after the low-pass filter. */
-  levels: readonly number[];
+  /** Each side before and after the low-pass filter. */
+  levels: Readonly<Record<'leftLevel' | 'rightLevel' | 'leftSmoothed' | 'rightSmoothed', number>>;
   ledStates: readonly LedFilterState[];
 };
 
@@ -51,7 +51,7 @@ export function createMixer(sampleRate: number, settings: SoundSettings): Mixer 
     coefficients: createModelCoefficients(sampleRate),
     settings,
     busTails: SILENT_TAILS,
-    levels: [0, 0, 0, 0],
+    levels: { leftLevel: 0, rightLevel: 0, leftSmoothed: 0, rightSmoothed: 0 },
     ledStates: [ledState, ledState],
   };
 }
@@ -129,7 +129,7 @@ function writeOutput(mixer: Mixer, { left, right }: StereoFrames): void {
   const { feedback, smoothing } = mixer.coefficients[mixer.settings.soundModel];
   const crossfeed = (1 - mixer.settings.stereoWidth) / 2;
   const frameCount = left.length;
-  let [leftLevel, rightLevel, leftSmoothed, rightSmoothed] = mixer.levels;
+  let { leftLevel, rightLevel, leftSmoothed, rightSmoothed } = mixer.levels;
 
   // A block is never empty, and Hermes compiles a `for` loop to more instructions.
   let frame = 0;
@@ -143,5 +143,10 @@ function writeOutput(mixer: Mixer, { left, right }: StereoFrames): void {
     left[frame] = leftSmoothed + shift;
     right[frame] = rightSmoothed - shift;
   } while (++frame < frameCount);
-  mixer.levels = [leftLevel, rightLevel, leftSmoothed, rightSmoothed].map(flushToZero);
+  mixer.levels = {
+    leftLevel: flushToZero(leftLevel),
+    rightLevel: flushToZero(rightLevel),
+    leftSmoothed: flushToZero(leftSmoothed),
+    rightSmoothed: flushToZero(rightSmoothed),
+  };
 }
