@@ -41,7 +41,7 @@ export function RecorderPanel({ source, onChangeSource, onKeep }: Props): ReactN
   const piano = hasPiano && <RecorderPiano {...noteHandler} />;
   const buttons = (
     <HorizontalStack style={styles.buttons}>
-      {hasPiano && octaveCount < MAX_OCTAVE && <OctaveButton />}
+      {hasPiano && octaveCount < MAX_OCTAVE && <OctaveButton shape="pill" />}
       <View style={styles.mainButtons}>
         {recording ? <ReviewButtons onKeep={onKeep} /> : <RecordButton />}
       </View>

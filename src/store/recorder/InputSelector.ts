@@ -1,13 +1,8 @@
 import type { PcmAudio } from '../../core/common/PcmAudio';
-import {
-  AudioInputError,
-  type AudioInputListener,
-  type CloseInput,
-} from '../../services/audio/AudioInput';
+import { AudioInputError, type CloseInput } from '../../services/audio/AudioInput';
 import { SerialQueue } from '../../services/jobs/SerialQueue';
-import type { InputStatus } from './RecorderState';
-
-type OpenInput = (listener: AudioInputListener) => Promise<CloseInput>;
+import { type InputDependencies, openSourceInput } from './openSourceInput';
+import type { InputStatus, RecorderSource } from './RecorderState';
 
 type InputSelectorListener = {
   onAudio(block: PcmAudio): void;
@@ -16,19 +11,28 @@ type InputSelectorListener = {
 
 /** Keeps at most one input open, also when the selection changes while an input is opening. */
 export class InputSelector {
+  private readonly dependencies: InputDependencies;
   private readonly listener: InputSelectorListener;
-  private readonly openQueue = new SerialQueue();
+  /** A service opens one input at a time, and a slow service delays no other. */
+  private readonly queueByService = {
+    microphone: new SerialQueue(),
+    link: new SerialQueue(),
+    audioShare: new SerialQueue(),
+  };
   private selectionId = 0;
   private closeOpenInput: CloseInput | null = null;
 
-  constructor(listener: InputSelectorListener) {
+  constructor(dependencies: InputDependencies, listener: InputSelectorListener) {
+    this.dependencies = dependencies;
     this.listener = listener;
   }
 
-  selectInput(openInput: OpenInput): void {
+  selectInput(source: RecorderSource): void {
     this.endSelection('opening');
     const { selectionId } = this;
-    void this.openQueue.runTask(() => this.connectInput(openInput, selectionId));
+    const { kind } = source;
+    const service = kind === 'microphone' || kind === 'link' ? kind : 'audioShare';
+    void this.queueByService[service].runTask(() => this.connectInput(source, selectionId));
   }
 
   closeInput(): void {
@@ -42,15 +46,16 @@ export class InputSelector {
     this.listener.onStatusChange(status);
   }
 
-  private async connectInput(openInput: OpenInput, selectionId: number): Promise<void> {
+  private async connectInput(source: RecorderSource, selectionId: number): Promise<void> {
     const isSelected = (): boolean => selectionId === this.selectionId;
     if (!isSelected()) return;
     try {
-      const closeInput = await openInput({
+      const closeInput = await openSourceInput(this.dependencies, source, {
         onAudio: this.listener.onAudio,
         onLost: () => {
+          if (!isSelected()) return;
           this.closeOpenInput = null;
-          if (isSelected()) this.endSelection('inputLost');
+          this.endSelection('inputLost');
         },
       });
       if (!isSelected()) return closeInput();

@@ -5,7 +5,7 @@ import { createTone } from '../../../test/support/signals';
 import { MAX_SAMPLE_LENGTH } from '../../core/mod-format/Module';
 import { BASE_SAMPLE_RATE } from '../../core/mod-format/notes';
 import { createStores } from '../createStores';
-import { getBlockingFailure, getRecordingSample } from './RecorderState';
+import { getBlockingFailure, getRecordingSample, MICROPHONE_SOURCE } from './RecorderState';
 
 let services;
 let stores;
@@ -264,6 +264,43 @@ describe('another app', () => {
   test('is closed with the Recorder', async () => {
     await openAppSource();
     getRecorder().closeRecorder();
+    expect(services.audioShare.input.isOpen).toBe(false);
+  });
+});
+
+describe('a hosted source that takes a minute to load', () => {
+  beforeEach(async () => {
+    const { audioShare } = services;
+    jest
+      .spyOn(audioShare, 'openSource')
+      .mockImplementationOnce(
+        (_, listener) =>
+          new Promise((resolve) =>
+            setTimeout(() => resolve(audioShare.input.openInput(listener)), 60_000),
+          ),
+      );
+    await openAppSource();
+  });
+
+  test('does not delay the microphone', async () => {
+    getRecorder().selectSource(MICROPHONE_SOURCE);
+    await advanceTime(0);
+    expect(getRecorder().inputStatus).toBe('open');
+  });
+
+  test('is reported after 20 s', async () => {
+    await advanceTime(20_000);
+    expect(getBlockingFailure(getRecorder())).toBe('inputUnavailable');
+  });
+
+  test('lets another source open after the timeout', async () => {
+    getRecorder().selectSource(services.audioShare.sources[1]);
+    await advanceTime(20_000);
+    expect(getRecorder().inputStatus).toBe('open');
+  });
+
+  test('is closed once it has loaded', async () => {
+    await advanceTime(60_000);
     expect(services.audioShare.input.isOpen).toBe(false);
   });
 });

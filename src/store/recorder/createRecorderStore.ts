@@ -7,7 +7,7 @@ import { replaceSample } from '../sample-editor/replaceSample';
 import type { Toast, ToastStore } from '../toast/createToastStore';
 import { createRecordingActions, NO_RECORDING } from './createRecordingActions';
 import { InputSelector } from './InputSelector';
-import { type InputDependencies, openSourceInput } from './openSourceInput';
+import type { InputDependencies } from './openSourceInput';
 import {
   describeKeptRecording,
   DISCARDED_TOAST,
@@ -37,7 +37,10 @@ export function createRecorderStore(dependencies: Dependencies): RecorderStore {
   return createStore<RecorderState>()((set, get, store) => {
     const { processBlock, resetMeter, discardRecording, ...recordingActions } =
       createRecordingActions(store);
-    const input = new InputSelector({ onAudio: processBlock, onStatusChange: handleInputStatus });
+    const input = new InputSelector(dependencies, {
+      onAudio: processBlock,
+      onStatusChange: handleInputStatus,
+    });
     let isRecorderOpen = false;
     let isAppForeground = true;
     let retakeToast: Toast | undefined;
@@ -57,10 +60,7 @@ export function createRecorderStore(dependencies: Dependencies): RecorderStore {
     /** Opens the selected source, or lists the sources when none is selected. */
     function connectSource(): void {
       const { source } = get();
-      if (source) {
-        input.selectInput((listener) => openSourceInput(dependencies, source, listener));
-        return;
-      }
+      if (source) return input.selectInput(source);
       input.closeInput();
       if (get().appSources === 'failed') set({ appSources: 'loading' });
       audioShare.listSources().then(
