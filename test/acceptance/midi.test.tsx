@@ -9,9 +9,12 @@ import { buildModule, buildSample } from '../support/buildModule';
 import { openModule, readSavedBytes } from '../support/library';
 import { layOutGrid, moveCursor } from '../support/patternEditor';
 import { advanceTime, pressButton, pressControl, pressTab, renderApp } from '../support/renderApp';
+import { buildSineSample } from '../support/sequencing';
+import { measureFrequency } from '../support/signals';
 
 const NOTE_ON = 0x90;
 const ROW_DURATION_MS = 120;
+const SINE_LENGTH = 16;
 
 let services, midiPort;
 
@@ -28,7 +31,10 @@ async function openEditor(rows, settings = {}) {
     midiOut: FAKE_MIDI_SYNTH,
     ...settings,
   });
-  const samples = [buildSample({ loopLength: 32 })];
+  const samples = [
+    buildSample({ loopLength: 32 }),
+    { ...buildSineSample(SINE_LENGTH), name: 'Sine' },
+  ];
   await openModule(buildModule({ patterns: [rows], samples }), services);
   await layOutGrid();
 }
@@ -72,6 +78,44 @@ describe('input', () => {
     await pressControl('switch', 'Record');
     receiveBytes(NOTE_ON, 60, 127, 64, 64);
     expect(await readSavedNotes(0)).toEqual(['C-3 01 C40', 'E-3 01 C20']);
+  });
+
+  test('a note above B-3 is written an octave lower', async () => {
+    await openEditor({});
+    await pressControl('switch', 'Record');
+    receiveBytes(NOTE_ON, 83, 100);
+    expect(await readSavedNotes(0)).toEqual(['B-3 01 ···']);
+  });
+
+  test('a note-on during playback is written to the audible row', async () => {
+    await openEditor({});
+    await pressControl('switch', 'Record');
+    await pressButton('Play song');
+    await advanceTime(3.3 * ROW_DURATION_MS);
+    receiveBytes(NOTE_ON, 60, 100);
+    await pressButton('Stop');
+    expect(await readSavedNotes(3)).toEqual(['C-3 01 ···']);
+  });
+});
+
+describe('input in the Sample Editor, with Record on', () => {
+  beforeEach(async () => {
+    services.audioEngine.isCapturing = true;
+    await openEditor({});
+    await pressControl('switch', 'Record');
+    await pressTab('Samples');
+    await pressButton('02 Sine');
+    receiveBytes(NOTE_ON, 48, 100);
+  });
+
+  test('plays the edited sample at the pitch of the note', async () => {
+    await advanceTime(500);
+    const { channelData, sampleRate } = services.audioEngine.getCapturedOutput();
+    expect(measureFrequency(channelData[0]) * sampleRate).toBeCloseTo(8287 / SINE_LENGTH, -1);
+  });
+
+  test('writes nothing to the pattern', async () => {
+    expect(await readSavedNotes(0)).toEqual([]);
   });
 });
 

@@ -1,6 +1,7 @@
 import { Effect, ExtendedEffect } from '../mod-format/Effect';
 import { MAX_VOLUME } from '../mod-format/Module';
 import { getPeriodNote } from '../mod-format/notes';
+import { getFinetunedNote } from './periods';
 import type { Sequencer } from './Sequencer';
 
 type ChannelNote = Readonly<{ note: number; volume: number }>;
@@ -10,8 +11,8 @@ type ChannelNote = Readonly<{ note: number; volume: number }>;
  * slot has no volume of its own; it plays at full volume so that it can drive an external synth.
  */
 export function getChannelNote(sequencer: Sequencer, channelIndex: number): ChannelNote | null {
-  const { cell, period, volume, sampleNumber } = sequencer.channels[channelIndex];
-  const note = getPeriodNote(cell.period || period);
+  const { cell, period, finetune, volume, sampleNumber } = sequencer.channels[channelIndex];
+  const note = cell.period === 0 ? getFinetunedNote(period, finetune) : getPeriodNote(cell.period);
   if (volume > 0) return { note, volume };
 
   const cutParameter = (ExtendedEffect.NoteCut << 4) + sequencer.playedTickCount - 1;

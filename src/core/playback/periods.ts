@@ -32,6 +32,11 @@ export function getFinetunedPeriod(note: number, finetune: number): number {
   return period * 2 ** (-finetune / FINETUNE_STEPS_PER_OCTAVE);
 }
 
+/** The inverse of `getFinetunedPeriod`, to the nearest note. */
+export function getFinetunedNote(period: number, finetune: number): number {
+  return getPeriodNote(period * 2 ** (finetune / FINETUNE_STEPS_PER_OCTAVE));
+}
+
 /** Converts the period of a cell, which is at finetune 0, to the period that plays. */
 export function applyFinetune(cellPeriod: number, finetune: number, dialect: Dialect): number {
   if (!dialect.isProTracker) return getFinetunedPeriod(getPeriodNote(cellPeriod), finetune);
@@ -52,8 +57,7 @@ export function transposePeriod(
     const index = findTableIndex(period, finetune) + semitoneCount;
     return CONTIGUOUS_TABLE[index % CONTIGUOUS_TABLE.length];
   }
-  const note = getPeriodNote(period * 2 ** (finetune / FINETUNE_STEPS_PER_OCTAVE));
-  return getFinetunedPeriod(note + semitoneCount, finetune);
+  return getFinetunedPeriod(getFinetunedNote(period, finetune) + semitoneCount, finetune);
 }
 
 export function clampSlidePeriod(period: number, dialect: Dialect): number {

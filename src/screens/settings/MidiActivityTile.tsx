@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { IconTile } from '../../components/IconTile';
@@ -7,25 +7,16 @@ import type { MidiDirection } from '../../services/midi/MidiPort';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { RADIUS } from '../../theme/tokens';
 
-const LIGHT_DURATION_MS = 350;
-
 /** The icon of a MIDI direction, with a light that is on while messages pass. */
 export function MidiActivityTile({ direction }: { direction: MidiDirection }): ReactNode {
   const styles = useStyles();
-  const { status, activityCount } = useAppStore('midi', (state) => state[direction]);
-  const [expiredCount, setExpiredCount] = useState(activityCount);
-  const isActive = activityCount !== expiredCount;
-
-  useEffect(() => {
-    const timeout = setTimeout(() => setExpiredCount(activityCount), LIGHT_DURATION_MS);
-    return () => clearTimeout(timeout);
-  }, [activityCount]);
-
+  const { status, isActive } = useAppStore('midi', (state) => state[direction]);
   return (
     <View>
       <IconTile icon={direction === 'input' ? 'enter-outline' : 'exit-outline'} />
       {status === 'open' && (
         <View
+          accessible
           role="img"
           aria-label={`MIDI ${direction} ${isActive ? 'active' : 'idle'}`}
           style={[styles.light, isActive && styles.activeLight]}

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { createPlaybackSimulation } from '../../../test/support/playbackSimulation';
-import { buildSineSample, buildSong } from '../../../test/support/sequencing';
+import { buildSineSample, buildSong, LOOPED_SQUARE } from '../../../test/support/sequencing';
 import { areArraysEqual } from '../../core/common/arrays';
 import { updateCell } from '../../core/editing/cells';
 import { parseCell } from '../../core/mod-format/parseCell';
@@ -164,8 +164,8 @@ describe('clicks', () => {
 });
 
 describe('events', () => {
-  async function recordNotes(rows, durationMs) {
-    await openSong(buildSong(rows));
+  async function recordNotes(rows, durationMs, songOptions) {
+    await openSong(buildSong(rows, songOptions));
     const notes = recordEvents('note');
     engine.outputLatencyMs = 80;
     playback.getState().playSong();
@@ -188,6 +188,19 @@ describe('events', () => {
     ['C00 after a note on an empty slot', ['C-3 09', '--- -- C00']],
   ])('%s ends the note', async (_name, rows) => {
     expect((await recordNotes(rows, 0)).map(({ note }) => note)).toEqual([60, null]);
+  });
+
+  test.each([-8, 7])('a retrigger repeats the written note at finetune %i', async (finetune) => {
+    const samples = [{ ...LOOPED_SQUARE, finetune }];
+    const notes = await recordNotes(['C-3 01', '--- -- E96'], 0, { samples });
+    expect(notes.map(({ note }) => note)).toEqual([60, 60]);
+  });
+
+  test('removing a channel ends its note', async () => {
+    const notes = await recordNotes(['||||| C-3 01'], 200, { channelCount: 6 });
+    document.getState().commitSong(buildSong([]));
+    await engine.advanceTime(0);
+    expect(notes.map(({ note }) => note)).toEqual([60, null]);
   });
 
   test('muting ends the note', async () => {

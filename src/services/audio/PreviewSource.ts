@@ -3,6 +3,7 @@ import { BASE_NOTE } from '../../core/mod-format/notes';
 import { PROTRACKER_CHANNEL_COUNT } from '../../core/playback/dialect';
 import {
   beginBlock,
+  createMixer,
   finishBlock,
   getChannelGain,
   type Mixer,
@@ -57,7 +58,9 @@ export class PreviewSource implements BlockSource<PreviewSource> {
 
   renderBlock(output: StereoFrames): PreviewSource {
     const { heldNotes, sound, channelCount } = this.controls;
-    const next = new PreviewSource({ ...this.mixer }, this.controls);
+    // The last block was faded out; the level that it left in the filters would return as a click.
+    const mixer = this.isFinished ? createMixer(this.mixer.sampleRate, sound) : { ...this.mixer };
+    const next = new PreviewSource(mixer, this.controls);
     next.isFinished = true;
     beginBlock(next.mixer, sound);
     for (const heldNote of heldNotes.values()) {

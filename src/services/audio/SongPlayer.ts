@@ -13,6 +13,8 @@ type PlayingSong = Readonly<{
   controls: SongControls;
 }>;
 
+export type SongEnd = Readonly<{ isInterrupted: boolean }>;
+
 /** Plays one song at a time on the song stream. */
 export class SongPlayer {
   private song: PlayingSong | null = null;
@@ -20,13 +22,13 @@ export class SongPlayer {
   /** `onEnd` runs when `F00` or the system has stopped the song. */
   constructor(
     private readonly scheduler: PlaybackScheduler,
-    private readonly onEnd: () => void,
+    private readonly onEnd: (end: SongEnd) => void,
   ) {
     const { engine } = scheduler;
     engine.addListener('progress', () => {
-      if (this.getAudibleSequencer()?.flow.isStopped) this.endSong();
+      if (this.getAudibleSequencer()?.flow.isStopped) this.endSong({ isInterrupted: false });
     });
-    engine.addListener('interruption', () => this.endSong());
+    engine.addListener('interruption', () => this.endSong({ isInterrupted: true }));
     // Another route has another latency, which moves every timestamp.
     engine.addListener('routeChange', () => this.requestRewind());
   }
@@ -103,9 +105,9 @@ export class SongPlayer {
     this.scheduler.scheduleUpdate();
   }
 
-  private endSong(): void {
+  private endSong(end: SongEnd): void {
     if (!this.song) return;
     this.stopSong();
-    this.onEnd();
+    this.onEnd(end);
   }
 }

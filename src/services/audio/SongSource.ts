@@ -64,14 +64,22 @@ export class SongSource implements BlockSource<SongSource> {
 
   private collectNoteEvents(timeMs: number): void {
     const { sequencer } = this.renderer;
+    this.soundingChannels.forEach((isSounding, channelIndex) => {
+      const isRemoved = channelIndex >= sequencer.channels.length;
+      if (isSounding && isRemoved) this.endNote(channelIndex, timeMs);
+    });
     sequencer.channels.forEach(({ isTriggered }, channelIndex) => {
       const wasSounding = this.soundingChannels[channelIndex];
       if (!isTriggered && !wasSounding) return;
       const isSilenced = this.controls.mutedChannels[channelIndex] || sequencer.flow.isStopped;
       const note = isSilenced ? null : getChannelNote(sequencer, channelIndex);
       if (note && isTriggered) this.addNoteEvent({ timeMs, channelIndex, ...note });
-      if (!note && wasSounding) this.addNoteEvent({ timeMs, channelIndex, note: null, volume: 0 });
+      if (!note && wasSounding) this.endNote(channelIndex, timeMs);
     });
+  }
+
+  private endNote(channelIndex: number, timeMs: number): void {
+    this.addNoteEvent({ timeMs, channelIndex, note: null, volume: 0 });
   }
 
   private addNoteEvent(event: NoteEvent): void {

@@ -24,8 +24,6 @@ export function connectPlayback(
 ): Unsubscribe {
   let sessionState = { peerCount: 0, bpm: getSongBpm() };
   let isFollowingSession = false;
-  /** The earliest audible time that a start or stop can still affect. */
-  let outputEndTimeMs = 0;
 
   function getSongBpm(): number {
     const position = playback.getState().getAudiblePosition();
@@ -53,16 +51,17 @@ export function connectPlayback(
   }
 
   function handleOutput(chunk: OutputChunk): void {
-    outputEndTimeMs = chunk.timeMs + (chunk.left.length * 1000) / chunk.sampleRate;
     alignSessionToSong();
     linkSession.sendAudio(chunk);
   }
 
-  function handleLocalTransport({ status }: PlaybackState, previous: PlaybackState): void {
-    const isPlaying = status === 'playing';
+  function handleLocalTransport(state: PlaybackState, previous: PlaybackState): void {
+    const isPlaying = state.status === 'playing';
     if (isPlaying === (previous.status === 'playing')) return;
-    if (settings.getState().linkStartStopEnabled) {
-      linkSession.setPlaying(isPlaying, Math.max(audioEngine.getTimeMs(), outputEndTimeMs));
+    // Only a stop that the user or the song asked for is meant for the peers.
+    const isLocalStop = state.isInterrupted && sessionState.peerCount > 0;
+    if (settings.getState().linkStartStopEnabled && !isLocalStop) {
+      linkSession.setPlaying(isPlaying, state.getEditAudibleTimeMs() ?? audioEngine.getTimeMs());
     }
     updateTempoSource();
   }

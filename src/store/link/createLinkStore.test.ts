@@ -1,3 +1,4 @@
+import { FAKE_MIDI_SYNTH } from '../../../dev/fakes/FakeMidiPort';
 import {
   collectAudio,
   createPcm16Noise,
@@ -21,6 +22,13 @@ function getLargestErrorMs(peer, firstRowIndex = 0) {
   return Math.max(...errorsMs.slice(firstRowIndex));
 }
 
+/** The distance between the audible tick's phase in the bar and the peer's. */
+function getAudibleTickErrorMs(peer) {
+  const { rowIndex, tick, speed } = app.stores.playback.getState().getAudiblePosition();
+  const songBeat = (rowIndex + tick / speed) / ROWS_PER_BEAT;
+  return getPhaseErrorMs(getPeerBeat(peer), songBeat, peer.state.bpm);
+}
+
 function measureSongBpm() {
   const beatDurationMs = app.onsetTimesMs.at(-1) - app.onsetTimesMs.at(-1 - ROWS_PER_BEAT);
   return Number((60_000 / beatDurationMs).toFixed(1));
@@ -37,6 +45,15 @@ describe('without peers', () => {
     const pressTimeMs = performance.now();
     await app.playSong(200);
     expect(app.onsetTimesMs[0] - pressTimeMs).toBeLessThan(app.audioEngine.outputLatencyMs + 30);
+  });
+
+  test('Play starts a newcomer, also after an interrupted song', async () => {
+    app.stores.settings.getState().updateSettings({ linkStartStopEnabled: true });
+    await app.playSong(200);
+    app.audioEngine.interruptOutput();
+    const newcomer = app.network.startPeer(120);
+    await app.playSong(500);
+    expect(newcomer.transportEvents).toEqual([true]);
   });
 
   test("a newcomer adopts the open module's tempo", () => {
@@ -119,6 +136,62 @@ describe('in the session of another peer', () => {
     app.stores.playback.getState().stopPlayback();
     await advanceTime(500);
     expect(peer.transportEvents).toEqual([true, false]);
+  });
+
+  test.each([
+    ['a call', () => app.audioEngine.interruptOutput()],
+    ['a transfer or a microphone recording', () => app.stores.playback.getState().reserveOutput()],
+    ['opening a module', () => app.stores.document.getState().openDocument('next', buildSong())],
+  ])('%s does not stop the peer', async (_, interruptSong) => {
+    await app.playSong(500);
+    interruptSong();
+    await advanceTime(500);
+    expect(peer.transportEvents).toEqual([true]);
+  });
+
+  test("the peer's start plays nothing into a transfer or a recording", async () => {
+    app.stores.playback.getState().reserveOutput();
+    peer.session.setPlaying(true, peer.host.getTimeMs());
+    await advanceTime(500);
+    expect(app.audioEngine.isRunning).toBe(false);
+  });
+
+  test('Play too late for a bar to be audible does not start the peer on that bar', async () => {
+    const beatsUntilBar = 4 - (getPeerBeat(peer) % 4);
+    jest.advanceTimersByTime((beatsUntilBar * 60_000) / peer.state.bpm - 75);
+    await app.playSong(60);
+    expect(peer.transportEvents).toEqual([]);
+  });
+
+  test('a paused song resumes in phase', async () => {
+    const { pausePlayback, resumePlayback } = app.stores.playback.getState();
+    await app.playSong(3000);
+    pausePlayback();
+    await advanceTime(700);
+    resumePlayback();
+    await advanceTime(3000);
+    expect(getAudibleTickErrorMs(peer)).toBeLessThan(50);
+  });
+
+  test('a looped pattern that starts on a later row is in phase after its wrap', async () => {
+    app.stores.playback.getState().playPattern({ patternIndex: 0, rowIndex: 61 });
+    await advanceTime(3500);
+    expect(getAudibleTickErrorMs(peer)).toBeLessThan(50);
+  });
+
+  test("a module played from the Library has the session's tempo", async () => {
+    app.stores.playback.getState().playModule('other', buildSong());
+    await advanceTime(4000);
+    expect(measureSongBpm()).toBe(93.5);
+  });
+
+  test('MIDI out sends its first note on the bar', async () => {
+    app.midiPort.plugDevice('output', FAKE_MIDI_SYNTH);
+    app.stores.midi.getState().selectDevice('output', FAKE_MIDI_SYNTH);
+    await jest.advanceTimersByTimeAsync(0);
+    await app.playSong(3000);
+    const [{ timeMs }] = app.midiPort.getDeliveredMessages();
+    expect(getPhaseErrorMs(getPeerBeat(peer, timeMs), 0, 93.5)).toBeLessThan(0.2);
   });
 
   test('a remote start that arrives after its bar plays no catch-up notes', async () => {

@@ -64,6 +64,21 @@ describe('devices', () => {
   });
 });
 
+test('each pass of a looped pattern ends its note before sending it again', async () => {
+  stores.document.getState().commitSong(buildSong(['C-3 01 ---', '--- -- D00']));
+  stores.playback.getState().playPattern({ patternIndex: 0 });
+  await advanceRows(3);
+  const kinds = midiPort.getDeliveredMessages().map(({ kind }) => kind);
+  expect(kinds).toEqual(['noteOn', 'noteOff', 'noteOn']);
+});
+
+test('a burst of messages changes the state once', () => {
+  const listener = jest.fn();
+  stores.midi.subscribe(listener);
+  for (let pressure = 0; pressure < 10; pressure++) midiPort.receiveBytes(0xd0, pressure);
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
 describe('while one note sounds and the next is queued', () => {
   beforeEach(async () => {
     Object.assign(services.audioEngine, { outputLatencyMs: 80, isCapturing: true });
@@ -83,12 +98,22 @@ describe('while one note sounds and the next is queued', () => {
     ['pausing', () => stores.playback.getState().pausePlayback()],
     ['muting', () => stores.playback.getState().toggleMute(0)],
     ['an audio interruption', () => services.audioEngine.interruptOutput()],
+    ['a transfer or a microphone recording', () => stores.playback.getState().reserveOutput()],
+    ['playing another module', () => stores.playback.getState().playModule('other', buildSong({}))],
     ['deselecting the device', () => stores.midi.getState().selectDevice('output', null)],
   ])('%s ends the first and withdraws the second', async (_name, performAction) => {
     performAction();
     await advanceRows(4);
     expect(getStartedNotes()).toEqual([60]);
     expect(midiPort.getSoundingNotes()).toEqual([]);
+  });
+
+  test('resuming after a pause sends the queued note once', async () => {
+    stores.playback.getState().pausePlayback();
+    await advanceRows(4);
+    stores.playback.getState().resumePlayback();
+    await advanceRows(4);
+    expect(getStartedNotes()).toEqual([60, 64]);
   });
 
   test('an edit replaces the queued note', async () => {

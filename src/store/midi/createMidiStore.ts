@@ -1,3 +1,4 @@
+import debounce from 'lodash.debounce';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { SerialQueue } from '../../services/jobs/SerialQueue';
@@ -16,8 +17,8 @@ export type MidiConnection = {
   devices: readonly MidiDevice[];
   /** The selected device is `disconnected` while it is missing, `refused` if it did not open. */
   status: 'closed' | 'open' | 'disconnected' | 'refused';
-  /** Increases with each activity. */
-  activityCount: number;
+  /** True until `ACTIVITY_DURATION_MS` after the latest message. */
+  isActive: boolean;
 };
 
 export type MidiState = Record<MidiDirection, MidiConnection> & {
@@ -34,7 +35,8 @@ type Dependencies = {
   noteInput: NoteInputStore;
 };
 
-const INITIAL_CONNECTION: MidiConnection = { devices: [], status: 'closed', activityCount: 0 };
+const INITIAL_CONNECTION: MidiConnection = { devices: [], status: 'closed', isActive: false };
+const ACTIVITY_DURATION_MS = 350;
 
 export function createMidiStore({
   services,
@@ -59,8 +61,15 @@ export function createMidiStore({
     store.setState((state) => ({ [direction]: { ...state[direction], ...changes } }));
   }
 
-  function recordActivity(direction: MidiDirection): void {
-    updateConnection(direction, { activityCount: store.getState()[direction].activityCount + 1 });
+  function createActivityReporter(direction: MidiDirection): () => void {
+    const scheduleIdle = debounce(
+      () => updateConnection(direction, { isActive: false }),
+      ACTIVITY_DURATION_MS,
+    );
+    return () => {
+      if (!store.getState()[direction].isActive) updateConnection(direction, { isActive: true });
+      scheduleIdle();
+    };
   }
 
   async function openSelectedDevice(direction: MidiDirection): Promise<void> {
@@ -98,18 +107,20 @@ export function createMidiStore({
     if (isForeground) updateDevices();
   });
 
+  const reportInputActivity = createActivityReporter('input');
   midiPort.addInputListener((bytes, timeMs) => {
     const hasMessage = receiver.receiveBytes(bytes, timeMs, settings.getState().midiInChannel);
-    if (hasMessage) recordActivity('input');
+    if (hasMessage) reportInputActivity();
   });
 
+  const reportOutputActivity = createActivityReporter('output');
   const { addPlaybackListener } = playback.getState();
   addPlaybackListener('rewind', (timeMs) => sender.withdrawEvents(timeMs));
   addPlaybackListener('stop', () => sender.stopNotes());
   addPlaybackListener('note', (event) => {
     if (store.getState().output.status !== 'open') return;
     sender.sendNoteEvent(event, settings.getState().midiChannel);
-    recordActivity('output');
+    reportOutputActivity();
   });
 
   return store;

@@ -11,6 +11,8 @@ export type PreviewRequest = Omit<PreviewNote, 'sample'> & {
 
 export type PlaybackState = {
   status: 'stopped' | 'playing' | 'paused';
+  /** The song was stopped by the system, by `reserveOutput` or by opening another module. */
+  isInterrupted: boolean;
   mode: 'song' | 'pattern';
   /** The module that is playing or paused, which need not be the open one; null when stopped. */
   moduleId: string | null;
@@ -33,7 +35,7 @@ export type PlaybackState = {
   stopPlayback(): void;
 
   toggleMute(channelIndex: number): void;
-  /** Mutes every other channel, or unmutes all when only this one is audible. */
+  /** Mutes every other channel, or restores the earlier mutes when only this one is audible. */
   toggleSolo(channelIndex: number): void;
   unmuteAllChannels(): void;
   setMetronomeEnabled(isEnabled: boolean): void;

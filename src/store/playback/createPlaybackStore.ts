@@ -1,20 +1,19 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { replaceElement } from '../../core/common/arrays';
 import type { Module } from '../../core/mod-format/Module';
 import type { SoundSettings } from '../../core/playback/Mixer';
 import { getPlaybackPosition } from '../../core/playback/PlaybackPosition';
 import { seekSequencer, type StartPoint } from '../../core/playback/seekSequencer';
 import { getEditedSequencer, type Sequencer } from '../../core/playback/Sequencer';
-import { MAX_CHANNEL_COUNT } from '../../core/playback/SongFlow';
 import type { BeatTimeline } from '../../services/audio/playbackEvents';
 import { AudioOutputError, PlaybackScheduler } from '../../services/audio/PlaybackScheduler';
 import { PreviewPlayer } from '../../services/audio/PreviewPlayer';
-import { SongPlayer } from '../../services/audio/SongPlayer';
+import { type SongEnd, SongPlayer } from '../../services/audio/SongPlayer';
 import type { Services } from '../../services/Services';
 import type { DocumentState, DocumentStore } from '../document/createDocumentStore';
 import type { SettingsState, SettingsStore } from '../settings/createSettingsStore';
 import type { ToastStore } from '../toast/createToastStore';
+import { createMuteActions, NO_MUTES } from './createMuteActions';
 import { PLAYBACK_MESSAGES } from './playbackMessages';
 import type { PlaybackState } from './PlaybackState';
 
@@ -30,7 +29,7 @@ type Dependencies = {
 type TrackControls = Pick<PlaybackState, 'mutedChannels' | 'isMetronomeEnabled'>;
 
 const DEFAULT_TRACK_CONTROLS: TrackControls = {
-  mutedChannels: new Array<boolean>(MAX_CHANNEL_COUNT).fill(false),
+  mutedChannels: NO_MUTES,
   isMetronomeEnabled: false,
 };
 
@@ -41,7 +40,7 @@ export function createPlaybackStore({
   document,
 }: Dependencies): PlaybackStore {
   const scheduler = new PlaybackScheduler(services.audioEngine);
-  const songPlayer = new SongPlayer(scheduler, markStopped);
+  const songPlayer = new SongPlayer(scheduler, stopSong);
   const previewPlayer = new PreviewPlayer(
     scheduler,
     { sound: getSound(), channelCount: document.getState().module.channelCount },
@@ -82,7 +81,7 @@ export function createPlaybackStore({
     runWithOutput(() => {
       songPlayer.playSong(sequencer, controls);
       pausedSequencer = null;
-      store.setState({ status: 'playing', mode, moduleId });
+      store.setState({ status: 'playing', isInterrupted: false, mode, moduleId });
     });
   }
 
@@ -96,15 +95,15 @@ export function createPlaybackStore({
     else playSequencer(seekSequencer(module, {}), moduleId);
   }
 
-  function stopPlayback(): void {
+  function stopSong({ isInterrupted }: SongEnd): void {
     songPlayer.stopSong();
-    previewPlayer.stopAllPreviews();
-    markStopped();
+    pausedSequencer = null;
+    store.setState({ status: 'stopped', isInterrupted, moduleId: null });
   }
 
-  function markStopped(): void {
-    pausedSequencer = null;
-    store.setState({ status: 'stopped', moduleId: null });
+  function stopPlayback(end: SongEnd): void {
+    previewPlayer.stopAllPreviews();
+    stopSong(end);
   }
 
   function updateTrackControls(changes: Partial<TrackControls>): void {
@@ -112,11 +111,20 @@ export function createPlaybackStore({
     store.setState(changes);
   }
 
-  function followDocument({ module, openCount }: DocumentState, previous: DocumentState): void {
-    if (openCount !== previous.openCount) {
-      stopPlayback();
-      store.getState().unmuteAllChannels();
-    }
+  /** A module that plays from the Library continues when it is opened or the document closes. */
+  function switchDocument(moduleId: string | null, previousModuleId: string | null): void {
+    const { moduleId: playingId, isMetronomeEnabled } = store.getState();
+    const isReplaced = moduleId !== null && moduleId !== playingId;
+    if (isReplaced || playingId === previousModuleId) stopSong({ isInterrupted: true });
+    previewPlayer.stopAllPreviews();
+    updateTrackControls({ mutedChannels: NO_MUTES, isMetronomeEnabled });
+  }
+
+  function followDocument(
+    { module, moduleId, openCount }: DocumentState,
+    previous: DocumentState,
+  ): void {
+    if (openCount !== previous.openCount) switchDocument(moduleId, previous.moduleId);
     if (isDocumentId(store.getState().moduleId)) songPlayer.updateModule(module);
     if (module.channelCount !== previous.module.channelCount) {
       previewPlayer.updateSettings({ channelCount: module.channelCount });
@@ -137,6 +145,7 @@ export function createPlaybackStore({
   const store = createStore<PlaybackState>()((set, get) => ({
     ...DEFAULT_TRACK_CONTROLS,
     status: 'stopped',
+    isInterrupted: false,
     mode: 'song',
     moduleId: null,
     previewIds: [],
@@ -144,7 +153,7 @@ export function createPlaybackStore({
     playSong: (start) => playDocument({ position: start?.position, rowIndex: start?.rowIndex }),
     playPattern: playDocument,
     playModule,
-    stopPlayback,
+    stopPlayback: () => stopPlayback({ isInterrupted: false }),
 
     pausePlayback() {
       if (get().status !== 'playing') return;
@@ -157,24 +166,11 @@ export function createPlaybackStore({
       if (pausedSequencer) playSequencer(pausedSequencer, get().moduleId);
     },
 
-    toggleMute(channelIndex) {
-      const { mutedChannels } = get();
-      const isMuted = !mutedChannels[channelIndex];
-      updateTrackControls({ mutedChannels: replaceElement(mutedChannels, channelIndex, isMuted) });
-    },
-
-    toggleSolo(channelIndex) {
-      const { mutedChannels } = get();
-      const isSolo = mutedChannels
-        .slice(0, document.getState().module.channelCount)
-        .every((isMuted, index) => isMuted === (index !== channelIndex));
-      updateTrackControls({
-        mutedChannels: mutedChannels.map((_, index) => !isSolo && index !== channelIndex),
-      });
-    },
-
-    unmuteAllChannels: () =>
-      updateTrackControls({ mutedChannels: DEFAULT_TRACK_CONTROLS.mutedChannels }),
+    ...createMuteActions({
+      getChannelCount: () => document.getState().module.channelCount,
+      getMutes: () => get().mutedChannels,
+      setMutes: (mutedChannels) => updateTrackControls({ mutedChannels }),
+    }),
     setMetronomeEnabled: (isMetronomeEnabled) => updateTrackControls({ isMetronomeEnabled }),
 
     startPreview(previewId, { sample: sampleOrNumber, ...note }) {
@@ -212,7 +208,7 @@ export function createPlaybackStore({
     },
 
     reserveOutput() {
-      stopPlayback();
+      stopPlayback({ isInterrupted: true });
       return scheduler.reserveOutput();
     },
   }));

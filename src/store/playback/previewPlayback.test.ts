@@ -43,6 +43,14 @@ test('releasing a key silences it', async () => {
   expect(engine.getRecentPeakLevel()).toBe(0);
 });
 
+test('a key starts from silence, whatever the level at which the previous one ended', async () => {
+  await holdPreview({ sample: buildSample({ loopLength: 32 }) }, 200);
+  playback.getState().stopPreview('key');
+  await engine.advanceTime(200);
+  await holdPreview({ sample: 1, volume: 0 }, 100);
+  expect(engine.getRecentPeakLevel(100)).toBe(0);
+});
+
 test('releasing one key leaves another sounding', async () => {
   await holdPreview({ sample: 1 }, 100, 'first');
   await holdPreview({ sample: 1, note: 64 }, 100, 'second');

@@ -109,20 +109,48 @@ describe('document changes', () => {
     expect(playback.getState().status).toBe('stopped');
     expect(playback.getState().mutedChannels).not.toContain(true);
   });
+
+  test('opening the module that is playing keeps its position', async () => {
+    playback.getState().playModule('other', SONG);
+    await engine.advanceTime(1.5 * ROW_MS);
+    document.getState().openDocument('other', structuredClone(SONG));
+    await engine.advanceTime(ROW_MS);
+    expect(getPosition().rowIndex).toBe(2);
+  });
+
+  test('closing the document leaves another module playing', () => {
+    playback.getState().playModule('other', SONG);
+    document.getState().closeDocument();
+    expect(playback.getState().status).toBe('playing');
+  });
 });
 
 describe('channels', () => {
+  function getMutedIndices() {
+    return playback.getState().mutedChannels.flatMap((isMuted, index) => (isMuted ? [index] : []));
+  }
+
   test('a muted channel is silent', async () => {
     playback.getState().toggleMute(0);
     await playRows(1);
     expect(engine.getRecentPeakLevel()).toBe(0);
   });
 
-  test('solo mutes the others, and a second solo unmutes them', () => {
+  test("solo mutes the module's other channels", () => {
     playback.getState().toggleSolo(1);
-    expect(playback.getState().mutedChannels.slice(0, 4)).toEqual([true, false, true, true]);
+    expect(getMutedIndices()).toEqual([0, 2, 3]);
+  });
+
+  test('leaving solo restores the mutes from before the first solo', () => {
+    playback.getState().toggleMute(3);
+    for (const channelIndex of [1, 2, 2]) playback.getState().toggleSolo(channelIndex);
+    expect(getMutedIndices()).toEqual([3]);
+  });
+
+  test('solo on the only channel left unmuted unmutes the others', () => {
+    for (const channelIndex of [0, 2, 3]) playback.getState().toggleMute(channelIndex);
     playback.getState().toggleSolo(1);
-    expect(playback.getState().mutedChannels).not.toContain(true);
+    expect(getMutedIndices()).toEqual([]);
   });
 
   test('mutes and edits of the document leave another playing module alone', async () => {

@@ -41,6 +41,7 @@ class SimulatedApp {
     const host = Object.assign(this.network.addHost(), { clockOffsetMs: 0 });
     const services = { ...createFakeServices(), linkSession: new LinkPeer(host) };
     this.audioEngine = Object.assign(services.audioEngine, { outputLatencyMs: 80 });
+    this.midiPort = services.midiPort;
     this.stores = createStores(services);
 
     const { addPlaybackListener } = this.stores.playback.getState();
