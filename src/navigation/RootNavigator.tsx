@@ -1,7 +1,7 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { OverlayProvider } from '../components/overlays/Overlay';
 import { ToastHost } from '../components/overlays/ToastHost';
@@ -23,6 +23,7 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 export function RootNavigator(): ReactNode {
   const palette = usePalette();
   const isDarkTheme = useIsDarkTheme();
+  const [areTabsVisible, setAreTabsVisible] = useState(true);
   const theme: Theme = {
     ...DefaultTheme,
     dark: isDarkTheme,
@@ -30,7 +31,10 @@ export function RootNavigator(): ReactNode {
   };
 
   return (
-    <NavigationContainer theme={theme}>
+    <NavigationContainer
+      theme={theme}
+      onStateChange={(state) => setAreTabsVisible(state?.index === 0)}
+    >
       <StatusBar style={isDarkTheme ? 'light' : 'dark'} />
       <OverlayProvider>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -49,7 +53,7 @@ export function RootNavigator(): ReactNode {
         <ExportHost />
         <SampleTaskHost />
       </OverlayProvider>
-      <ToastHost />
+      <ToastHost edge={areTabsVisible ? 'bottom' : 'top'} />
     </NavigationContainer>
   );
 }

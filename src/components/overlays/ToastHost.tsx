@@ -1,10 +1,8 @@
 import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { useActions, useAppStore } from '../../hooks/useAppStore';
-import { useLayout } from '../../hooks/useLayout';
 import type { ToastKind } from '../../store/toast/createToastStore';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { applyOpacity, type ColorName } from '../../theme/palettes';
@@ -13,14 +11,10 @@ import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Icon, type IconName } from '../Icon';
 import { Touchable } from '../Touchable';
+import { type ToastEdge, useToastPosition } from './useToastPosition';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 6000;
-
-// Below the header rows and the order strip; at the bottom a toast would cover the piano.
-const TOP_OFFSET = 112;
-const NARROW_TOP_OFFSET = 164;
-const SHORT_TOP_OFFSET = 60;
 
 const ICON_BY_KIND: Record<ToastKind, { name: IconName; color: ColorName }> = {
   success: { name: 'checkmark-circle', color: 'success' },
@@ -29,10 +23,9 @@ const ICON_BY_KIND: Record<ToastKind, { name: IconName; color: ColorName }> = {
   error: { name: 'alert-circle', color: 'danger' },
 };
 
-export function ToastHost(): ReactNode {
+export function ToastHost({ edge }: { edge: ToastEdge }): ReactNode {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const { isNarrow, isShort } = useLayout();
+  const position = useToastPosition(edge);
   const toast = useAppStore('toast', (state) => state.currentToast);
   const { dismissToast } = useActions('toast');
 
@@ -46,14 +39,11 @@ export function ToastHost(): ReactNode {
 
   if (!toast) return null;
   const { action } = toast;
-  const tallWindowOffset = isNarrow ? NARROW_TOP_OFFSET : TOP_OFFSET;
   return (
-    <View
-      style={[styles.layer, { top: insets.top + (isShort ? SHORT_TOP_OFFSET : tallWindowOffset) }]}
-    >
+    <View style={[styles.layer, position]}>
       <Animated.View
         role="alert"
-        entering={FadeInUp.duration(ANIMATION_DURATION_MS)}
+        entering={FadeIn.duration(ANIMATION_DURATION_MS)}
         style={styles.toast}
       >
         <Icon {...ICON_BY_KIND[toast.kind]} />
