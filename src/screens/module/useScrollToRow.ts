@@ -9,7 +9,7 @@ type ScrollHandlers = Required<
 >;
 
 /**
- * Centers row `rowIndex` whenever it changes to a row outside the viewport, unless `isPaused`.
+ * Centers row `rowIndex` when a change of it or of the viewport hides it, unless `isPaused`.
  * Returns the handlers for the scroll view.
  */
 export function useScrollToRow(
@@ -33,7 +33,7 @@ export function useScrollToRow(
 
   useEffect(() => {
     if (isRowLaidOut) scrollToRow();
-  }, [isRowLaidOut, rowIndex, scrollToRow]);
+  }, [isRowLaidOut, rowIndex, viewportHeight, scrollToRow]);
 
   return {
     onLayout,

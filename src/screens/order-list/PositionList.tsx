@@ -11,6 +11,7 @@ import { MAX_SONG_LENGTH } from '../../core/mod-format/Module';
 import { getSongTiming } from '../../core/playback/songTiming';
 import { useActions, useAppStore, useServices } from '../../hooks/useAppStore';
 import { POSITION_ROW_HEIGHT, PositionRow } from './PositionRow';
+import { useMountedRowCount } from './useMountedRowCount';
 import { usePositionScroll } from './usePositionScroll';
 
 /** Positions have no identity of their own, so each row has a key that moves with it in a drag. */
@@ -30,7 +31,8 @@ export function PositionList({ onOpenMenu, children }: Props): ReactNode {
   const [draggedKey, setDraggedKey] = useState<string | null>(null);
   const { scrollRef, scrollViewProps, isNearViewport } = usePositionScroll(draggedKey !== null);
   const { orders, patterns } = module;
-  const rowKeys = useMemo(() => allRowKeys.slice(0, orders.length), [allRowKeys, orders.length]);
+  const rowCount = useMountedRowCount(orders.length, draggedKey !== null);
+  const rowKeys = useMemo(() => allRowKeys.slice(0, rowCount), [allRowKeys, rowCount]);
   const { positionStartSeconds } = getSongTiming(module);
 
   function startDrag({ key }: DragStartParams): void {
@@ -61,20 +63,22 @@ export function PositionList({ onOpenMenu, children }: Props): ReactNode {
 
   return (
     <Animated.ScrollView ref={scrollRef} {...scrollViewProps}>
-      <Sortable.Grid
-        data={rowKeys}
-        renderItem={renderRow}
-        customHandle
-        scrollableRef={scrollRef}
-        overDrag="vertical"
-        dragActivationDelay={0}
-        enableActiveItemSnap={false}
-        activeItemScale={1}
-        itemEntering={null}
-        itemExiting={null}
-        onDragStart={startDrag}
-        onDragEnd={finishDrag}
-      />
+      <View style={{ height: orders.length * POSITION_ROW_HEIGHT }}>
+        <Sortable.Grid
+          data={rowKeys}
+          renderItem={renderRow}
+          customHandle
+          scrollableRef={scrollRef}
+          overDrag="vertical"
+          dragActivationDelay={0}
+          enableActiveItemSnap={false}
+          activeItemScale={1}
+          itemEntering={null}
+          itemExiting={null}
+          onDragStart={startDrag}
+          onDragEnd={finishDrag}
+        />
+      </View>
       {children}
     </Animated.ScrollView>
   );
