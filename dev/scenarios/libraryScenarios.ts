@@ -34,6 +34,9 @@ export const LIBRARY_SCENARIOS: Scenarios = {
     await seedCloudLibrary(services);
     services.cloudStorage.isOffline = true;
   },
+  'cloud-unreachable': ({ cloudStorage }) => {
+    cloudStorage.isOffline = true;
+  },
   'cloud-read-only': async (services) => {
     await seedCloudLibrary(services);
     services.cloudStorage.isReadOnly = true;

@@ -47,6 +47,11 @@ async function readSavedPeriod() {
 }
 
 describe('a module from another app', () => {
+  async function receiveAttachment() {
+    act(() => services.fileExchange.receiveFiles([createFile('attachment.mod')]));
+    await advanceTime(0);
+  }
+
   test('is added to the Library and opened on a cold start', async () => {
     services.fileExchange.receiveFiles([createFile('attachment.mod')]);
     render(<App services={services} />);
@@ -56,10 +61,24 @@ describe('a module from another app', () => {
 
   test('replaces the open module after saving it', async () => {
     await openSongAndEnterNote();
-    act(() => services.fileExchange.receiveFiles([createFile('attachment.mod')]));
-    await advanceTime(0);
+    await receiveAttachment();
     expect(screen.getByRole('heading', { name: 'From mail' })).toBeOnTheScreen();
     expect(await readSavedPeriod()).toBe(214);
+  });
+
+  test('closes a sheet of the Library', async () => {
+    await renderApp(services);
+    await pressButton('New');
+    await receiveAttachment();
+    expect(queryButton('Create')).toBeNull();
+  });
+
+  test('closes a sheet of the previous module', async () => {
+    await openModule(SONG, services);
+    await pressTab('Samples');
+    await pressButton('Actions for slot 01');
+    await receiveAttachment();
+    expect(queryButton('Close')).toBeNull();
   });
 });
 

@@ -1,5 +1,7 @@
 import { test } from '@playwright/test';
 
+import { createRange } from '../../src/core/common/numbers';
+import { createEmptyModule } from '../../src/core/mod-format/Module';
 import { serializeModule } from '../../src/core/mod-format/serializeModule';
 import { createCopperBars } from '../../src/core/presets/copperBars';
 import { getControl, tapButton, tapTab } from '../support/preview';
@@ -16,11 +18,26 @@ const MODULE_FILE = createFile(
   'mod.wide letters',
   serializeModule({ ...createCopperBars(), name: LONG_NAME }),
 );
-const ARCHIVE_FILE = createFile('party winners 1994.zip', 'PK\x03\x04');
+const ARCHIVE_FILE = createFile(`${'party_winners_1994'.repeat(13)}.zip`, 'PK\x03\x04');
+const APPLE_DOUBLE_FILE = createFile('._mod.wide letters', '\x00\x05\x16\x07');
+
+function createNumberedFile(index) {
+  const name = `Tune ${index + 1}`;
+  return createFile(`${name}.mod`, serializeModule(createEmptyModule(4, name)));
+}
 
 async function chooseMenuAction(page, moduleName, action) {
   await tapButton(page, `Options for ${moduleName}`);
   await tapButton(page, action);
+}
+
+/** A narrow window has the filter in a sheet. */
+async function selectLocation(page, label) {
+  await page.getByLabel('Search modules').waitFor();
+  const isInSheet = await getControl(page, 'button', 'Sort and filter').isVisible();
+  if (isInSheet) await tapButton(page, 'Sort and filter');
+  await tapTab(page, label);
+  if (isInSheet) await tapButton(page, 'Close');
 }
 
 async function waitForToastToClose(page) {
@@ -32,19 +49,60 @@ test('empty Library, New and Import', async ({ page }) => {
   await openScenario(page);
   await captureScreen(page, 'library-empty');
   await tapButton(page, 'New');
-
   await captureScreen(page, 'library-new');
   await tapButton(page, 'Close');
   await importFiles(page, [ARCHIVE_FILE]);
   await captureScreen(page, 'library-import-refused');
   await tapButton(page, 'OK');
-  await importFiles(page, [MODULE_FILE, ARCHIVE_FILE, createFile('notes.txt', 'text')]);
+  await importFiles(page, [MODULE_FILE, MODULE_FILE, ARCHIVE_FILE, APPLE_DOUBLE_FILE]);
   await page.getByText('Added to the Library').waitFor();
   await captureScreen(page, 'library-import-results');
   await tapButton(page, 'Close');
   await captureScreen(page, 'library-long-name');
   await chooseMenuAction(page, LONG_NAME, 'Earlier versions');
   await captureScreen(page, 'library-versions');
+  await tapButton(page, 'Close');
+  await importFiles(page, createRange(30).map(createNumberedFile));
+  await page.getByText('Imported 30 of 30 files').waitFor();
+  await captureScreen(page, 'library-import-many');
+});
+
+test('empty filters', async ({ page }) => {
+  await openScenario(page);
+  await importFiles(page, [MODULE_FILE]);
+  await waitForToastToClose(page);
+  await selectLocation(page, 'Cloud');
+  await captureScreen(page, 'library-filter-sync-off');
+  await tapButton(page, 'Turn on cloud sync');
+  await captureScreen(page, 'library-filter-cloud-empty');
+  await selectLocation(page, 'On device');
+  await chooseMenuAction(page, LONG_NAME, 'Move to cloud');
+  await waitForToastToClose(page);
+  await captureScreen(page, 'library-filter-device-empty');
+});
+
+test('empty filter while offline', async ({ page }) => {
+  await openScenario(page, 'demo-library', 'cloud-unreachable');
+  await selectLocation(page, 'Cloud');
+  await tapButton(page, 'Turn on cloud sync');
+  await captureScreen(page, 'library-filter-cloud-offline');
+});
+
+test('empty module picker', async ({ page }) => {
+  await openScenario(page, 'incoming-module');
+  await tapTab(page, 'Samples');
+  await page.getByRole('button', { name: /^01 / }).first().tap();
+  await tapButton(page, 'From another module');
+  await captureScreen(page, 'library-picker-empty');
+});
+
+test('module picker', async ({ page }) => {
+  await openScenario(page, 'cloud-library');
+  await tapTab(page, 'Hardware');
+  await tapButton(page, 'Choose module');
+  await captureScreen(page, 'library-picker');
+  await page.getByLabel('Search modules').last().fill('bagpipes');
+  await captureScreen(page, 'library-picker-no-matches');
 });
 
 test('list, menu and cloud', async ({ page }) => {

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
@@ -16,9 +15,10 @@ type Props = { status: LibraryEntry['cloudStatus']; isIconOnly: boolean };
 export function CloudBadge({ status, isIconOnly }: Props): ReactNode {
   if (!status) return null;
   const badge = BADGE_BY_STATUS[status];
-  return (
-    <View role="img" aria-label={badge.label}>
-      {isIconOnly ? <Icon name={badge.icon} color={badge.color} /> : <Badge {...badge} />}
-    </View>
-  );
+  return isIconOnly ? <Icon name={badge.icon} color={badge.color} /> : <Badge {...badge} />;
+}
+
+/** For the row that holds the badge, since a screen reader does not enter a row. */
+export function getCloudLabel(status: LibraryEntry['cloudStatus']): string | undefined {
+  return status ? BADGE_BY_STATUS[status].label : undefined;
 }

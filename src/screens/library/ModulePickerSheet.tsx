@@ -9,48 +9,50 @@ import type { LibraryEntry } from '../../core/library/LibraryEntry';
 import { filterEntries } from '../../core/library/queryEntries';
 import { useAppStore } from '../../hooks/useAppStore';
 import { SPACING } from '../../theme/tokens';
-import { CloudBadge } from './CloudBadge';
+import { CloudBadge, getCloudLabel } from './CloudBadge';
 import { formatEntryDetails, getEntryWarning } from './formatEntry';
 import { ModuleList } from './ModuleList';
 import { SearchField } from './SearchField';
 
-type ContentProps = {
+type Props = {
+  title: string;
+  subtitle?: string;
   excludedModuleId?: string | null;
   /** Called after `onClose`. */
   onSelect: (entry: LibraryEntry) => void;
+  onClose: () => void;
 };
 
-type Props = ContentProps & { title: string; subtitle?: string; onClose: () => void };
-
 export function ModulePickerSheet({ excludedModuleId, onSelect, ...sheetProps }: Props): ReactNode {
+  const libraryEntries = useAppStore('library', (library) => library.entries);
+  const entries = libraryEntries.filter((entry) => entry.id !== excludedModuleId);
+
   function selectEntry(entry: LibraryEntry): void {
     sheetProps.onClose();
     onSelect(entry);
   }
 
   return (
-    <Sheet contentLayout="list" {...sheetProps}>
-      <PickerContent excludedModuleId={excludedModuleId} onSelect={selectEntry} />
+    <Sheet contentLayout={entries.length > 0 ? 'list' : 'rows'} {...sheetProps}>
+      {entries.length > 0 ? (
+        <SearchableList entries={entries} onSelect={selectEntry} />
+      ) : (
+        <StateMessage
+          icon="musical-notes-outline"
+          title={excludedModuleId ? 'No other modules' : 'No modules yet'}
+          message="Create or import a module in the Library first."
+        />
+      )}
     </Sheet>
   );
 }
 
-/** Holds the query inside the portal, where props arrive too late for a controlled field. */
-function PickerContent({ excludedModuleId, onSelect }: ContentProps): ReactNode {
-  const libraryEntries = useAppStore('library', (library) => library.entries);
-  const [query, setQuery] = useState('');
-  const entries = libraryEntries.filter((entry) => entry.id !== excludedModuleId);
-  const matchingEntries = filterEntries(entries, query);
+type ListProps = Pick<Props, 'onSelect'> & { entries: readonly LibraryEntry[] };
 
-  if (entries.length === 0) {
-    return (
-      <StateMessage
-        icon="musical-notes-outline"
-        title={excludedModuleId ? 'No other modules' : 'No modules yet'}
-        message="Create or import a module in the Library first."
-      />
-    );
-  }
+/** Holds the query inside the portal, where props arrive too late for a controlled field. */
+function SearchableList({ entries, onSelect }: ListProps): ReactNode {
+  const [query, setQuery] = useState('');
+  const matchingEntries = filterEntries(entries, query);
   return (
     <>
       <SearchField query={query} onChange={setQuery} style={styles.search} />
@@ -74,6 +76,7 @@ function PickerRow({ entry, onPress }: { entry: LibraryEntry; onPress: () => voi
       title={entry.displayName}
       subtitle={warning ?? formatEntryDetails(entry)}
       subtitleColor={warning ? 'warning' : 'textMuted'}
+      aria-valuetext={getCloudLabel(entry.cloudStatus)}
       leading={<ModuleCover cover={entry.summary?.cover} />}
       trailing={<CloudBadge status={entry.cloudStatus} isIconOnly />}
       onPress={onPress}

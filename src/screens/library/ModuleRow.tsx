@@ -9,7 +9,7 @@ import type { LibraryEntry } from '../../core/library/LibraryEntry';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useLayout } from '../../hooks/useLayout';
 import { usePalette } from '../../theme/ThemeProvider';
-import { CloudBadge } from './CloudBadge';
+import { CloudBadge, getCloudLabel } from './CloudBadge';
 import { formatDay, formatEntryDetails, getEntryWarning } from './formatEntry';
 import { PlayButton } from './PlayButton';
 
@@ -32,6 +32,7 @@ export const ModuleRow = memo(function ModuleRow({ entry, onOpen, onShowMenu }: 
       title={entry.displayName}
       subtitle={warning ?? (isNarrow ? `${details} · ${modifiedDay}` : details)}
       subtitleColor={warning ? 'warning' : 'textMuted'}
+      aria-valuetext={getCloudLabel(entry.cloudStatus)}
       aria-busy={isBusy}
       leading={<ModuleCover cover={entry.summary?.cover} />}
       trailing={

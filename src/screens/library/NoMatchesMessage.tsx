@@ -36,6 +36,7 @@ export function NoMatchesMessage({ options, onShowAll }: Props): ReactNode {
     return (
       <StateMessage icon="cloud-outline" title="Cloud sync is off" message={message}>
         <Button label="Turn on cloud sync" variant="primary" onPress={enableCloudSync} />
+        {showAllButton}
       </StateMessage>
     );
   }
@@ -48,6 +49,7 @@ export function NoMatchesMessage({ options, onShowAll }: Props): ReactNode {
         message="Check your connection, or choose the folder again in Settings."
       >
         <Button label="Retry" icon="refresh" variant="primary" onPress={refreshLibrary} />
+        {showAllButton}
       </StateMessage>
     );
   }

@@ -160,7 +160,7 @@ export class LibraryScanner {
       id,
       displayName: getDisplayName(summary?.name ?? '', fileName),
       fileName,
-      searchText: `${foldText(fileName)} ${summary?.searchText ?? ''}`,
+      searchText: [foldText(fileName), summary?.searchText ?? ''].join(' '),
       size,
       modifiedAtMs,
       cloudStatus,
