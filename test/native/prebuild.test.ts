@@ -23,7 +23,7 @@ function readGeneratedFile(fileName) {
 }
 
 beforeAll(() => {
-  for (const name of ['app.json', 'package.json', 'index.ts', 'assets', 'modules']) {
+  for (const name of ['app.json', 'package.json', 'index.ts', 'assets', 'modules', 'plugins']) {
     fs.cpSync(path.join(PROJECT_DIRECTORY, name), path.join(copyDirectory, name), {
       recursive: true,
     });
@@ -97,6 +97,24 @@ describe('the Android manifest', () => {
     expect(activity.$['android:screenOrientation']).toBe('unspecified');
   });
 
+  test('keeps the activity when a keyboard connects', () => {
+    const activity = AndroidConfig.Manifest.getMainActivityOrThrow(manifest);
+    expect(activity.$['android:configChanges'].split('|')).toEqual(
+      expect.arrayContaining(['keyboard', 'keyboardHidden', 'navigation']),
+    );
+  });
+
+  test('does not mirror the layout', () => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest);
+    expect(application.$['android:supportsRtl']).toBe('false');
+  });
+
+  test("has no rule that excludes the Library from the system's backup", () => {
+    const attributes = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest).$;
+    const backupEntries = Object.entries(attributes).filter(([name]) => /Backup|Rules/.test(name));
+    expect(backupEntries).toEqual([['android:allowBackup', 'true']]);
+  });
+
   test.each([
     'RECORD_AUDIO',
     'FOREGROUND_SERVICE',
@@ -108,5 +126,18 @@ describe('the Android manifest', () => {
     expect(AndroidConfig.Permissions.getPermissions(manifest)).toContain(
       `android.permission.${name}`,
     );
+  });
+});
+
+describe('the Android activity', () => {
+  const readActivity = () =>
+    readGeneratedFile('android/app/src/main/java/app/rowtone/MainActivity.kt');
+
+  test('discards a repeated launch intent before any library reads it', () => {
+    expect(readActivity()).toMatch(/fun onCreate\(.*makeMainActivity.*super\.onCreate\(null\)/s);
+  });
+
+  test('keeps an intent that arrives before JavaScript has loaded', () => {
+    expect(readActivity()).toMatch(/fun onNewIntent\(.*\s+setIntent\(intent\)/);
   });
 });

@@ -27,7 +27,7 @@ export function createDeviceFileExchange(): FileExchange {
 
     addIncomingFilesListener(listener) {
       async function handleUrl(url: string | null): Promise<void> {
-        const files = url ? await resolveIncomingUrl(url) : [];
+        const files = await resolveIncomingUrl(url);
         if (files.length > 0) listener(files);
       }
 

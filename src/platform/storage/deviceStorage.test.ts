@@ -122,6 +122,7 @@ describe('incoming files', () => {
   beforeEach(() => {
     contentsByUri.set(INBOX_URI, BYTES).set(CONTENT_URI, BYTES);
     documentAccessModule.getDisplayName = async () => 'My tune.mod';
+    getSharedPayloads.mockReturnValue([]);
   });
 
   async function receiveFiles(platform, { initialUrl = null, eventUrl }) {
@@ -139,6 +140,7 @@ describe('incoming files', () => {
     ['ios', { eventUrl: INBOX_URI }],
     ['android', { initialUrl: CONTENT_URI }],
     ['android', { eventUrl: CONTENT_URI }],
+    ['android', { initialUrl: null }],
     ['android', { initialUrl: 'rowtone://expo-sharing' }],
     ['android', { eventUrl: 'rowtone://expo-sharing' }],
   ])('%s delivers the file of %j', async (platform, urls) => {
@@ -149,7 +151,7 @@ describe('incoming files', () => {
 
   test('a SEND intent is cleared once it is delivered', async () => {
     getSharedPayloads.mockReturnValue([{ value: CONTENT_URI }]);
-    await receiveFiles('android', { eventUrl: 'rowtone://expo-sharing' });
+    await receiveFiles('android', { initialUrl: 'rowtone://expo-sharing' });
     expect(clearSharedPayloads).toHaveBeenCalledTimes(1);
   });
 

@@ -7,8 +7,6 @@ import type { ExternalFile } from '../../services/storage/FileExchange';
 import { convertErrors } from './convertErrors';
 import { allocateTemporaryFile } from './temporaryFiles';
 
-/** expo-sharing announces an Android `SEND` intent with this URL. */
-const SEND_INTENT_URL = /^[^:]+:\/\/expo-sharing/;
 const UNREADABLE_FILE_NAME = 'Shared file';
 
 export function createExternalFile(uri: string, name: string, size?: number): ExternalFile {
@@ -21,15 +19,16 @@ export function createExternalFile(uri: string, name: string, size?: number): Ex
 }
 
 /** Returns the files that a URL from expo-linking stands for; none for any other link. */
-export function resolveIncomingUrl(url: string): Promise<ExternalFile[]> {
+export function resolveIncomingUrl(url: string | null): Promise<ExternalFile[]> {
   return Promise.all(getFileUris(url).map(resolveFile));
 }
 
-function getFileUris(url: string): string[] {
-  if (Platform.OS === 'ios') return url.startsWith('file:') ? [url] : [];
+function getFileUris(url: string | null): string[] {
+  if (Platform.OS === 'ios') return url?.startsWith('file:') ? [url] : [];
+  if (url?.startsWith('content:')) return [url];
+  // A `SEND` intent has an `expo-sharing` URL, or none if it came before JavaScript had loaded.
   // A `file:` URI from another Android app could name one of this app's private files.
-  const uris = SEND_INTENT_URL.test(url) ? takeSharedUris() : [url];
-  return uris.filter((uri) => uri.startsWith('content:'));
+  return takeSharedUris().filter((uri) => uri.startsWith('content:'));
 }
 
 /** The resolved payloads are not used, since resolving copies a file before its size is known. */
