@@ -37,6 +37,8 @@ export type Mixer = {
   readonly sampleRate: number;
   readonly coefficients: Record<SoundModel, ModelCoefficients>;
   settings: SoundSettings;
+  /** Stays false for most songs, which saves reading that bus on each frame. */
+  isCenterBusUsed: boolean;
   /** The part of each bus that reaches into the next block. */
   busTails: readonly number[];
   /** Each side before and after the low-pass filter. */
@@ -50,6 +52,7 @@ export function createMixer(sampleRate: number, settings: SoundSettings): Mixer 
     sampleRate,
     coefficients: createModelCoefficients(sampleRate),
     settings,
+    isCenterBusUsed: false,
     busTails: SILENT_TAILS,
     levels: { leftLevel: 0, rightLevel: 0, leftSmoothed: 0, rightSmoothed: 0 },
     ledStates: [ledState, ledState],
@@ -84,6 +87,7 @@ export function mixVoice(
   const leftGain = panning < 0 ? voiceGain * -panning : 0;
   const rightGain = panning > 0 ? voiceGain * panning : 0;
   const centerGain = (voiceGain - leftGain - rightGain) / 2;
+  if (centerGain !== 0) mixer.isCenterBusUsed = true;
 
   voice.leftLevel = addToBus(mixer, BusOffset.Left, span, leftGain, leftLevel);
   voice.centerLevel = addToBus(mixer, BusOffset.Center, span, centerGain, centerLevel);
@@ -127,6 +131,7 @@ function writeOutput(mixer: Mixer, { left, right }: StereoFrames): void {
   const centerBus = CENTER_BUS;
   const rightBus = RIGHT_BUS;
   const { feedback, smoothing } = mixer.coefficients[mixer.settings.soundModel];
+  const { isCenterBusUsed } = mixer;
   const crossfeed = (1 - mixer.settings.stereoWidth) / 2;
   const frameCount = left.length;
   let { leftLevel, rightLevel, leftSmoothed, rightSmoothed } = mixer.levels;
@@ -134,9 +139,13 @@ function writeOutput(mixer: Mixer, { left, right }: StereoFrames): void {
   // A block is never empty, and Hermes compiles a `for` loop to more instructions.
   let frame = 0;
   do {
-    const center = centerBus[frame];
-    leftLevel = leftLevel * feedback + (leftBus[frame] + center);
-    rightLevel = rightLevel * feedback + (rightBus[frame] + center);
+    leftLevel = leftLevel * feedback + leftBus[frame];
+    rightLevel = rightLevel * feedback + rightBus[frame];
+    if (isCenterBusUsed) {
+      const center = centerBus[frame];
+      leftLevel += center;
+      rightLevel += center;
+    }
     leftSmoothed += (leftLevel - leftSmoothed) * smoothing;
     rightSmoothed += (rightLevel - rightSmoothed) * smoothing;
     const shift = (rightSmoothed - leftSmoothed) * crossfeed;
