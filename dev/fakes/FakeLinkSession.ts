@@ -8,7 +8,6 @@ import {
   getBeat,
   getBpm,
 } from '../../src/core/link/timeline';
-import type { OutputChunk } from '../../src/services/audio/playbackEvents';
 import {
   type LinkSession,
   type LinkSessionEvents,
@@ -31,9 +30,7 @@ const TONE_CHUNK: PcmAudio = {
 export class FakeLinkSession implements LinkSession {
   isSupported = true;
   isStarted = false;
-  isPlaying = false;
   isAudioEnabled = false;
-  sentFrameCount = 0;
 
   private timeline = createTimeline(120);
   private remoteState: LinkSessionState = {
@@ -71,18 +68,14 @@ export class FakeLinkSession implements LinkSession {
     this.timeline = changePhase(this.timeline, beat, timeMs * 1000);
   }
 
-  setPlaying(isPlaying: boolean): void {
-    this.isPlaying = isPlaying;
-  }
+  setPlaying(): void {}
 
   setAudioEnabled(isEnabled: boolean): void {
     this.isAudioEnabled = isEnabled;
     this.emitState();
   }
 
-  sendAudio(chunk: OutputChunk): void {
-    if (this.isAudioEnabled) this.sentFrameCount += chunk.left.length;
-  }
+  sendAudio(): void {}
 
   receiveAudio(_channelId: string, listener: (audio: PcmAudio) => void): Unsubscribe {
     const timer = setInterval(() => listener(TONE_CHUNK), CHUNK_DURATION_MS);
@@ -108,7 +101,6 @@ export class FakeLinkSession implements LinkSession {
   }
 
   setRemotePlaying(isPlaying: boolean): void {
-    this.isPlaying = isPlaying;
     this.events.emit('transport', isPlaying);
   }
 

@@ -6,7 +6,7 @@ import type { MidiDevice, MidiDirection, MidiPort } from '../../src/services/mid
 import type { Unsubscribe } from '../../src/services/Unsubscribe';
 
 export const FAKE_MIDI_KEYBOARD = 'USB keyboard';
-export const FAKE_MIDI_SYNTH = 'Desktop synth';
+export const FAKE_MIDI_SYNTH = 'Desktop synthesizer MIDI 1';
 
 type Events = { input: (bytes: Uint8Array, timeMs: number) => void; devices: () => void };
 type TimedMessage = MidiMessage & { timeMs: number };

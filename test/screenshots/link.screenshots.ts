@@ -16,7 +16,7 @@ async function openEditor(page) {
 }
 
 test('link with peers', async ({ page }) => {
-  await openScenario(page, 'demo-library', 'link-peers');
+  await openScenario(page, 'demo-library', 'link-audio');
   await captureSettings(page, 'link-settings');
   await openEditor(page);
   await tapButton(page, 'Link, 2 peers');

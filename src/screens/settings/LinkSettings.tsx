@@ -56,7 +56,7 @@ function LinkOptions(): ReactNode {
       <SwitchRow
         icon="wifi-outline"
         title="Link audio"
-        subtitle={`Share your sound ${condition}`}
+        subtitle={`Share and record sound ${condition}`}
         isOn={settings.linkAudioEnabled}
         onChange={(linkAudioEnabled) => updateSettings({ linkAudioEnabled })}
       />
