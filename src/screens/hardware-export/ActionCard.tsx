@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -40,7 +40,10 @@ export function ActionCard({
         </AppText>
         {!isWide && figure !== undefined && <AppText variant="mono">{figure}</AppText>}
       </HorizontalStack>
-      <View style={[styles.body, isWide && styles.wideBody]}>
+      <ScrollView
+        contentContainerStyle={[styles.body, isWide && styles.wideBody]}
+        alwaysBounceVertical={false}
+      >
         {isWide && figure !== undefined && (
           <AppText variant="monoDisplay" isCompact>
             {figure}
@@ -48,7 +51,7 @@ export function ActionCard({
         )}
         {isWide && icon && <IconTile icon={icon} color={statusColor} size={56} />}
         {children}
-      </View>
+      </ScrollView>
       <HorizontalStack>{buttons}</HorizontalStack>
     </Card>
   );
@@ -61,7 +64,7 @@ export function WideButton(props: ComponentProps<typeof Button>): ReactNode {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
-  compactCard: { paddingVertical: SPACING.md, gap: SPACING.sm },
+  compactCard: { flexShrink: 1, paddingVertical: SPACING.md, gap: SPACING.sm },
   statusRow: { justifyContent: 'space-between' },
   body: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xs },
   wideBody: { gap: SPACING.sm },

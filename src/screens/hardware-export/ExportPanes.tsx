@@ -37,7 +37,7 @@ export function ExportPanes({ entry }: { entry: LibraryEntry }): ReactNode {
           {hasModule && <GuideCard />}
           {sourceCard}
         </ScrollingPane>
-        {hasModule && <View>{exportCard}</View>}
+        {hasModule && <View style={styles.bottomPane}>{exportCard}</View>}
       </>
     );
   }
@@ -101,6 +101,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row', gap: SPACING.md },
   sidePane: { width: 380, gap: SPACING.md },
+  bottomPane: { maxHeight: '50%' },
   setupPane: { flexGrow: 0, borderRadius: RADIUS.card },
   pane: { flex: 1, borderRadius: RADIUS.card },
   paneContent: { flexGrow: 1, gap: SPACING.md },

@@ -16,7 +16,7 @@ const STYLE_BY_STATE: Record<Connection['state'], { label: string; color: ColorN
   connecting: { label: 'Connecting', color: 'warning' },
   online: { label: 'Online', color: 'success' },
   offline: OFFLINE,
-  refused: OFFLINE,
+  refused: { label: 'Refused', color: 'warning' },
   'access-denied': OFFLINE,
   'wrong-password': { label: 'Locked', color: 'warning' },
 };

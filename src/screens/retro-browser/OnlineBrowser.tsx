@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactNode, useCallback } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -24,9 +24,9 @@ export function OnlineBrowser({ onUpload }: { onUpload: () => void }): ReactNode
 
   // A phone shows the drives in a sheet instead.
   const driveCard = mountedImages && !isNarrow && !isShort && (
-    <Card>
+    <ScrollingCard>
       <DrivePanel mountedImages={mountedImages} isHorizontal={!isWide} />
-    </Card>
+    </ScrollingCard>
   );
 
   return (
@@ -67,7 +67,7 @@ function RemoteControlNotice(): ReactNode {
   const { connectDevice } = useActions('retro');
   const { isNarrow } = useLayout();
   return (
-    <Card>
+    <ScrollingCard>
       <ListRow
         leading={!isNarrow && <IconTile icon="warning-outline" color="warning" />}
         title="Remote control is switched off"
@@ -75,6 +75,17 @@ function RemoteControlNotice(): ReactNode {
         subtitle={RETRO_MESSAGES['remote-control-off']}
         controls={<Button label="Retry" shape="tool" onPress={connectDevice} />}
       />
+    </ScrollingCard>
+  );
+}
+
+/** Scrolls when large text or long names would leave no height for the list beside it. */
+function ScrollingCard({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Card style={styles.scrollingCard}>
+      <ScrollView alwaysBounceVertical={false} style={styles.scrollView}>
+        {children}
+      </ScrollView>
     </Card>
   );
 }
@@ -84,4 +95,6 @@ const styles = StyleSheet.create({
   sidePane: { width: 270, gap: SPACING.md },
   mainPane: { flex: 1, gap: SPACING.md },
   fileCard: { flex: 1 },
+  scrollingCard: { maxHeight: '45%' },
+  scrollView: { flexGrow: 0 },
 });
