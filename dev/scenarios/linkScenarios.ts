@@ -15,7 +15,7 @@ function enableLink(services: PreviewServices, state: Partial<LinkSessionState>)
 export const LINK_SCENARIOS: Scenarios = {
   'link-peers': (services) => enableLink(services, { peerCount: 2, bpm: 125 }),
   'link-audio': (services) =>
-    enableLink(services, { peerCount: 2, bpm: 93.75, audioChannels: AUDIO_CHANNELS }),
+    enableLink(services, { peerCount: 2, bpm: 128.25, audioChannels: AUDIO_CHANNELS }),
   'link-offline': (services) => enableLink(services, { connectivity: 'loopback' }),
   'link-refused': (services) => enableLink(services, { connectivity: 'none' }),
   'link-unsupported': ({ linkSession }) => {

@@ -19,6 +19,7 @@ test('link with peers', async ({ page }) => {
   await openScenario(page, 'demo-library', 'link-audio');
   await captureSettings(page, 'link-settings');
   await openEditor(page);
+  await captureScreen(page, 'link-indicator-on');
   await tapButton(page, 'Link, 2 peers');
   await captureScreen(page, 'link-sheet');
   await getControl(page, 'switch', 'Link').tap();

@@ -6,7 +6,10 @@ import { captureScreen, openScenario } from './capture';
 async function openMidiSettings(page, ...scenarioNames) {
   await openScenario(page, ...scenarioNames);
   await tapTab(page, 'Settings');
-  await getControl(page, 'heading', 'MIDI').evaluate((heading) => heading.scrollIntoView());
+  for (const rowName of ['Output channel', 'MIDI in']) {
+    const row = getControl(page, 'button', rowName);
+    await row.evaluate((element) => element.scrollIntoView({ block: 'nearest' }));
+  }
 }
 
 test('connected', async ({ page }) => {

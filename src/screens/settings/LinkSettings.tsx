@@ -6,13 +6,14 @@ import { Divider } from '../../components/Divider';
 import { ListRow } from '../../components/ListRow';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useActions, useAppStore, useServices } from '../../hooks/useAppStore';
-import { describeLinkState } from '../../store/link/linkMessages';
+import { describeLinkState, hasNetworkProblem } from '../../store/link/linkMessages';
 import { SPACING } from '../../theme/tokens';
 
 /** The Link rows of the Settings screen and of the transport bar's sheet. */
 export function LinkSettings(): ReactNode {
   const status = useAppStore('link', (state) => state.status);
   const description = useAppStore('link', describeLinkState);
+  const hasWarning = useAppStore('link', hasNetworkProblem);
   const { updateSettings } = useActions('settings');
   const isAvailable = status !== 'denied' && status !== 'unsupported';
   return (
@@ -21,6 +22,7 @@ export function LinkSettings(): ReactNode {
         icon="link-outline"
         title="Link"
         subtitle={description}
+        subtitleColor={hasWarning ? 'warning' : undefined}
         isOn={status === 'starting' || status === 'on'}
         disabled={!isAvailable}
         onChange={(linkEnabled) => updateSettings({ linkEnabled })}
@@ -42,7 +44,7 @@ export function LinkSettings(): ReactNode {
 
 function LinkOptions(): ReactNode {
   const { updateSettings, ...settings } = useAppStore('settings', (state) => state);
-  const condition = settings.linkEnabled ? 'with Link peers' : 'while Link is on';
+  const condition = settings.linkEnabled ? 'with peers' : 'while Link is on';
   return (
     <>
       <SwitchRow

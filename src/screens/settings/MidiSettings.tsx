@@ -30,7 +30,7 @@ const TEXTS_BY_DIRECTION = {
 
 const WARNING_BY_STATUS: Partial<Record<MidiConnection['status'], string>> = {
   disconnected: 'Plug the device in again, or choose another',
-  refused: 'Couldn’t connect. Close other apps that use it, then choose it again',
+  refused: 'Can’t connect. Close other MIDI apps',
 };
 
 export function MidiSettings(): ReactNode {

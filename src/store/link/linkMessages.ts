@@ -4,7 +4,7 @@ import type { LinkState, LinkStatus } from './LinkState';
 
 const STATUS_MESSAGES: Record<Exclude<LinkStatus, 'on'>, string> = {
   unsupported: 'Not available in this build',
-  off: 'Play in time with other apps and devices',
+  off: 'Play in time with other apps',
   starting: 'Checking local network access…',
   denied: 'Needs local network access',
 };
@@ -21,4 +21,8 @@ export function describeLinkState(state: LinkState): string {
   if (sessionBpm === null) return NO_PEERS_MESSAGES[connectivity];
   if (peerCount === 0) return `No peers. Keeping ${sessionBpm} BPM until you stop`;
   return `${formatCount(peerCount, 'peer')} at ${sessionBpm} BPM`;
+}
+
+export function hasNetworkProblem({ status, connectivity, sessionBpm }: LinkState): boolean {
+  return status === 'on' && sessionBpm === null && connectivity !== 'network';
 }
