@@ -36,6 +36,12 @@ async function selectByLongPress(page) {
   );
 }
 
+async function readSavedNotes(page) {
+  await waitUntilSaved(page);
+  const cells = parseModule(await readSavedBytes(page, 'Untitled')).patterns[0].flat();
+  return cells.filter(({ period }) => period > 0).map(formatCellNote);
+}
+
 test.beforeEach(async ({ page }) => {
   await openPreview(page);
   await tapButton(page, 'New');
@@ -86,9 +92,20 @@ test('a pinch enlarges the rows', async ({ page }) => {
 test('two fingers on the piano write two notes', async ({ page }) => {
   const fingers = [await getKeyPoint(page, 'C-3', 0), await getKeyPoint(page, 'G-3', 1)];
   await dispatchTouches(page, ['touchStart', fingers]);
-  await waitUntilSaved(page);
-  const cells = parseModule(await readSavedBytes(page, 'Untitled')).patterns[0].flat();
-  expect(cells.filter(({ period }) => period > 0).map(formatCellNote)).toEqual(['C-3', 'G-3']);
+  expect(await readSavedNotes(page)).toEqual(['C-3', 'G-3']);
+});
+
+test('a second finger plays two keys while the first holds its key', async ({ page }) => {
+  const held = await getKeyPoint(page, 'C-3', 0);
+  const [first, second] = [await getKeyPoint(page, 'E-3', 1), await getKeyPoint(page, 'G-3', 1)];
+  await dispatchTouches(
+    page,
+    ['touchStart', [held]],
+    ['touchStart', [held, first]],
+    ['touchEnd', [first]],
+    ['touchStart', [held, second]],
+  );
+  expect(await readSavedNotes(page)).toEqual(['C-3', 'E-3', 'G-3']);
 });
 
 test('rotation keeps the cursor, the selection and playback', async ({ page }) => {

@@ -38,9 +38,8 @@ export function Piano({ firstOctave, octaveCount, style, ...noteHandlers }: Prop
       for (const { id } of changedTouches) releasePointer(id);
     }
 
-    // An active pan keeps the touches away from the navigator's back swipe.
-    return Gesture.Pan()
-      .minDistance(0)
+    // A manual gesture never activates or ends, so no finger cancels another one's key or button.
+    return Gesture.Manual()
       .runOnJS(true)
       .onTouchesDown(pressTouches)
       .onTouchesUp(releaseTouches)
