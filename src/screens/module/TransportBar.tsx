@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { HorizontalStack, Spacer } from '../../components/HorizontalStack';
+import { HorizontalStack } from '../../components/HorizontalStack';
 import { SPACING } from '../../theme/tokens';
 import { LinkIndicator } from './LinkIndicator';
 import { TempoReadout } from './TempoReadout';
@@ -9,9 +10,8 @@ import { useModuleLayout } from './useModuleLayout';
 
 export function TransportBar(): ReactNode {
   return (
-    <HorizontalStack gap={SPACING.xs}>
+    <HorizontalStack style={styles.bar}>
       <TransportButtons />
-      <Spacer />
       <TransportStatus />
     </HorizontalStack>
   );
@@ -26,3 +26,6 @@ export function TransportStatus(): ReactNode {
     </HorizontalStack>
   );
 }
+
+// With a flexible child such as `Spacer`, Yoga would stretch this row over the whole header.
+const styles = StyleSheet.create({ bar: { justifyContent: 'space-between' } });

@@ -62,7 +62,7 @@ export function PositionPanel({ onEditPosition, children }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  panel: { width: 250 },
+  panel: { width: 284 },
   content: { flexGrow: 1, gap: 10, padding: SPACING.lg },
   heading: { gap: 6, paddingBottom: SPACING.xs },
 });

@@ -25,9 +25,9 @@ export function ShortcutReference(): ReactNode {
             <NoteKeyMap title="Upper octave" codes={UPPER_ROW_CODES} />
           </HorizontalStack>
           <AppText variant="caption" color="textMuted">
-            Type sample numbers with 0–9, and effects with 0–9 and A–F. These are the shortcuts of
-            the {layout === 'tablet' ? 'Tablet' : 'ProTracker'} layout, which you can change in
-            Settings.
+            While Record is on, type sample numbers with 0–9, and effects with 0–9 and A–F. These
+            are the shortcuts of the {layout === 'tablet' ? 'Tablet' : 'ProTracker'} layout, which
+            you can change in Settings.
           </AppText>
         </View>
       </RowGroup>

@@ -53,6 +53,15 @@ describe('note keys', () => {
     expect(getRows()).toEqual({});
   });
 
+  test('preview instead of entering a digit while Record is off', () => {
+    const { editor, keyboard, getRows, getPreviewCount } = createKeyboardEditor();
+    editor.setRecording(false);
+    editor.setCursor({ field: 'effect' });
+    keyboard.pressKey('KeyC');
+    expect(getRows()).toEqual({});
+    expect(getPreviewCount()).toBe(1);
+  });
+
   test('do not repeat', () => {
     const { keyboard, getRows } = createKeyboardEditor();
     keyboard.pressKey('KeyZ');

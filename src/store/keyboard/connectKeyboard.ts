@@ -67,8 +67,9 @@ export function connectKeyboard({ services, stores, layout, tab }: Options): Uns
     }
     if (event.isPrimaryDown || event.isAltDown) return;
 
-    const { cursor, enterDigit } = stores.editor.getState();
-    if (tab !== 'pattern' || cursor.field === 'note') pressNoteKey(event.code);
+    const { cursor, isRecording, enterDigit } = stores.editor.getState();
+    const isDigitEntry = tab === 'pattern' && isRecording && cursor.field !== 'note';
+    if (!isDigitEntry) pressNoteKey(event.code);
     else if (/^[0-9a-f]$/i.test(event.character)) enterDigit(parseInt(event.character, 16), 'down');
   }
 

@@ -15,6 +15,12 @@ import { usePianoRange } from './usePianoRange';
 
 const PAD_BY_FIELD = { note: NotePad, sample: SamplePad, effect: EffectPad };
 
+/** The effect pad sets the height: its keys are beside, or in one or two rows above, its inputs. */
+function getPadHeight(isWide: boolean, isCompact: boolean): number {
+  if (isWide) return 124;
+  return isCompact ? 144 : 200;
+}
+
 /** The toolbar and the pad for the cursor's field. Its height is the same for every pad. */
 export const InputDock = memo(function InputDock(): ReactNode {
   const { isWide } = useLayout();
@@ -24,9 +30,7 @@ export const InputDock = memo(function InputDock(): ReactNode {
   const hasSelection = useAppStore('editor', (editor) => editor.selection !== null);
   const isCollapsed = useAppStore('settings', (settings) => settings.isDockCollapsed);
   const Pad = PAD_BY_FIELD[field];
-  const singlePanePadStyle = isCompact ? styles.compactPad : styles.tallPad;
-  const bottomPadStyle = isWide ? styles.widePad : singlePanePadStyle;
-  const padStyle = hasSideDock ? styles.fill : bottomPadStyle;
+  const padStyle = hasSideDock ? styles.fill : { height: getPadHeight(isWide, isCompact) };
   const hasSelectionTiles = hasSelection && isCompact && (hasSideDock || !isCollapsed);
 
   return (
@@ -52,10 +56,4 @@ function NotePad(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  dock: { gap: SPACING.sm },
-  fill: { flex: 1 },
-  compactPad: { height: 144 },
-  tallPad: { height: 200 },
-  widePad: { height: 124 },
-});
+const styles = StyleSheet.create({ dock: { gap: SPACING.sm }, fill: { flex: 1 } });

@@ -14,6 +14,7 @@ import { getSampleLabel } from '../../../core/mod-format/getSampleLabel';
 import { SAMPLE_SLOT_COUNT } from '../../../core/mod-format/Module';
 import { formatNote, MAX_NOTE, MIN_NOTE } from '../../../core/mod-format/notes';
 import { useActions, useAppStore } from '../../../hooks/useAppStore';
+import { useLayout } from '../../../hooks/useLayout';
 import { createStyleHook } from '../../../theme/createStyleHook';
 
 const DEFAULT_COUNT = 4;
@@ -27,6 +28,7 @@ const MODE_SEGMENTS: readonly Segment<FillMode>[] = [
 
 export function FillSheet({ onClose }: { onClose: () => void }): ReactNode {
   const styles = useStyles();
+  const { isShort } = useLayout();
   const rowCount = useAppStore('editor', ({ selection }) =>
     selection ? getRangeRowCount(selection) : 1,
   );
@@ -78,7 +80,7 @@ export function FillSheet({ onClose }: { onClose: () => void }): ReactNode {
         formatValue={(number) => `${formatTwoDigits(number)} ${sampleLabel}`}
         onChange={auditionSample}
       />
-      <TileGrid columnCount={Math.min(rowCount, 16)}>
+      <TileGrid columnCount={Math.min(rowCount, isShort ? 32 : 16)}>
         {createRange(rowCount).map((rowOffset) => (
           <View
             key={rowOffset}
