@@ -38,6 +38,7 @@ test('microphone and hosted sources', async ({ page }) => {
 test('clipping, make instrument and a lost source', async ({ page }) => {
   await openRecorder(page, 'microphone-clipping', 'source-lost');
   await tapButton(page, 'Record');
+  await page.getByText('Recording', { exact: true }).waitFor();
   await captureScreen(page, 'recorder-clipping');
   await tapButton(page, 'Stop');
   await tapSwitch(page, 'Make instrument');

@@ -13,8 +13,9 @@ async function tapSlot(page, name) {
   await page.getByRole('button', { name }).first().tap();
 }
 
-async function captureSheet(page, buttonNames, screenName, closeName = 'Close') {
+async function captureSheet(page, buttonNames, screenName, { closeName = 'Close', text } = {}) {
   for (const name of buttonNames) await tapButton(page, name);
+  if (text) await page.getByText(text, { exact: true }).last().waitFor();
   await captureScreen(page, screenName);
   await tapButton(page, closeName);
 }
@@ -33,17 +34,15 @@ test('sample editor', async ({ page }) => {
   await captureScreen(page, 'sample-editor-zoomed');
 
   await captureSheet(page, ['Slot actions'], 'sample-slot-actions');
-  await captureSheet(page, ['Slot actions', 'Rename'], 'sample-rename', 'Cancel');
+  await captureSheet(page, ['Slot actions', 'Rename'], 'sample-rename', { closeName: 'Cancel' });
   await captureSheet(page, ['Fade'], 'sample-fade');
   await captureSheet(page, ['More'], 'sample-tools');
   await captureSheet(page, ['More', 'Gain'], 'sample-gain');
   await captureSheet(page, ['More', 'Loop points'], 'sample-loop-points');
-  await captureSheet(
-    page,
-    ['Slot actions', 'Paste from audio clipboard'],
-    'sample-progress',
-    'Cancel',
-  );
+  await captureSheet(page, ['Slot actions', 'Paste from audio clipboard'], 'sample-progress', {
+    closeName: 'Cancel',
+    text: 'Pasting',
+  });
 });
 
 test('sample sources', async ({ page }) => {
@@ -54,9 +53,13 @@ test('sample sources', async ({ page }) => {
   await page.getByText('Slot 01 cleared').waitFor({ state: 'hidden' });
   await captureScreen(page, 'sample-empty');
 
-  await captureSheet(page, ['Starter sounds'], 'sample-presets');
-  await captureSheet(page, ['From another module', 'Copper Bars'], 'sample-other-module');
-  await captureSheet(page, ['From another module', 'Night Bus'], 'sample-other-module-offline');
+  await captureSheet(page, ['Starter sounds'], 'sample-presets', { text: 'Drums' });
+  await captureSheet(page, ['From another module', 'Copper Bars'], 'sample-other-module', {
+    text: /^\d+ samples$/,
+  });
+  await captureSheet(page, ['From another module', 'Night Bus'], 'sample-other-module-offline', {
+    text: 'Choose another module',
+  });
 
   const fileChooser = page.waitForEvent('filechooser');
   await tapButton(page, 'Import file');
@@ -65,5 +68,6 @@ test('sample sources', async ({ page }) => {
   await page.getByText('Could not import the file').waitFor();
   await captureScreen(page, 'sample-import-error');
   await tapButton(page, 'Paste from audio clipboard');
+  await page.getByText('Truncated to').waitFor();
   await captureScreen(page, 'sample-truncated');
 });

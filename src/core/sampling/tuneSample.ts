@@ -10,7 +10,7 @@ import { resampleAudio } from './resampleAudio';
 import { getLoop, roundLoopLength, scaleLoop, setLoop } from './sampleLoop';
 
 /** With A at 440 Hz. */
-export const MIDDLE_C_HZ = 261.6256;
+const MIDDLE_C_HZ = 261.6256;
 
 /** A smaller error is inaudible and not worth another quantization. */
 const TOLERANCE_CENTS = 2;

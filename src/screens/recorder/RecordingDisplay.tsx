@@ -93,6 +93,7 @@ const styles = StyleSheet.create({
   inlineStatus: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    columnGap: SPACING.sm,
     alignItems: 'center',
     justifyContent: 'space-between',
   },

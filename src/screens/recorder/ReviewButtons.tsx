@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { HorizontalStack } from '../../components/HorizontalStack';
 import { useActions, useAppStore } from '../../hooks/useAppStore';
+import { SPACING } from '../../theme/tokens';
 
 export function ReviewButtons({ onKeep }: { onKeep: () => void }): ReactNode {
   const isConverting = useAppStore('recorder', (state) => state.phase === 'converting');
@@ -30,4 +31,4 @@ export function ReviewButtons({ onKeep }: { onKeep: () => void }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ button: { flex: 1 } });
+const styles = StyleSheet.create({ button: { flex: 1, paddingHorizontal: SPACING.sm } });

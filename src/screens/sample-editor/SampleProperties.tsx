@@ -37,7 +37,7 @@ export function SampleProperties({ isCompact, style }: Props): ReactNode {
         ))}
       </HorizontalStack>
       <HorizontalStack gap={SPACING.md}>
-        <LoopSwitch />
+        <LoopSwitch style={isCompact && styles.fill} />
         <Button
           shape="tool"
           icon="sparkles-outline"
@@ -70,7 +70,7 @@ function FieldSlider({ field, ...sliderProps }: (typeof SLIDERS)[number]): React
   );
 }
 
-function LoopSwitch(): ReactNode {
+function LoopSwitch({ style }: { style: StyleProp<ViewStyle> }): ReactNode {
   const isLooped = useSampleSelector((sample) => sample.loopLength > 0);
   const { setLoopEnabled } = useActions('sampleEditor');
   return (
@@ -79,7 +79,7 @@ function LoopSwitch(): ReactNode {
       aria-label="Loop"
       aria-checked={isLooped}
       onPress={() => setLoopEnabled(!isLooped)}
-      style={styles.loopSwitch}
+      style={[styles.loopSwitch, style]}
     >
       <View style={styles.loopLabel}>
         <AppText variant="row" isCompact>
@@ -116,11 +116,11 @@ const styles = StyleSheet.create({
   },
   fill: { flex: 1 },
   loopSwitch: {
-    flexGrow: 1,
     flexDirection: 'row',
+    justifyContent: 'space-between',
     alignItems: 'center',
     gap: SPACING.sm,
     minHeight: TOUCH_TARGET_SIZE,
   },
-  loopLabel: { flexGrow: 1, minWidth: 80 },
+  loopLabel: { minWidth: 80 },
 });

@@ -2,8 +2,6 @@ import type { FrameRange, LoopedPcmAudio } from '../FrameRange';
 import { type Chunk, createView, serializeContainer } from './chunks';
 import { FORMAT_CHUNK, FormatTag, SAMPLER_CHUNK } from './wavLayout';
 
-export const WAV_HEADER_SIZE = 44;
-
 const RIFF_SIZE_OFFSET = 4;
 const DATA_SIZE_OFFSET = 40;
 const BYTES_PER_SAMPLE = 2;

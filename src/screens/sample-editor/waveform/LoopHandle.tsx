@@ -75,11 +75,7 @@ function LoopFlag({ edge, viewport }: FlagProps): ReactNode {
       style={[styles.handle, { left, top }]}
     >
       <View style={[styles.flag, isInView ? styles[edge] : styles.outOfView]}>
-        <AppText
-          variant="monoCaption"
-          color={isInView ? 'onAccent' : 'accent'}
-          allowFontScaling={false}
-        >
+        <AppText variant="monoCaption" color={isInView ? 'onAccent' : 'accent'} isCompact>
           {offset < visibleOffset && '‹'}
           {formatInteger(offset)}
           {offset > visibleOffset && '›'}
