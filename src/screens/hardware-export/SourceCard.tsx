@@ -47,6 +47,7 @@ function describeSelection({ module, mapping, sampleNumbers }: HardwareState): s
   if (!module) return 'Choose a module';
   if (mapping) return formatCount(module.patterns.length, 'pattern');
   const usedCount = listUsedSampleNumbers(module).length;
+  if (usedCount === 0) return 'No samples';
   return `${sampleNumbers.length} of ${formatCount(usedCount, 'sample')} selected`;
 }
 

@@ -128,7 +128,10 @@ describe('a device that goes offline between the two renames of a replacement', 
   let uploadError;
 
   beforeEach(async () => {
-    interceptOnce(`RNTO ${DISK_PATH}`, () => server.stop() ?? '');
+    interceptOnce(`RNTO ${DISK_PATH}`, () => {
+      server.stop();
+      return '';
+    });
     uploadError = await link.upload(DISK_PATH, NEW_BYTES).catch((error) => error);
   });
 

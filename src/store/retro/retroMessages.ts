@@ -48,8 +48,9 @@ export const FAILURE_TITLES: Record<ConnectionFailure['state'], string> = {
   'access-denied': 'Local network access is off',
 };
 
-function describeBackup({ path, backupPath }: ReplacementError): string {
-  return `If ${getBaseName(path)} is missing, it is safe as ${getBaseName(backupPath)}, and is put back when you next open its folder here.`;
+function describeBackup(error: ReplacementError): string {
+  const [name, backupName] = [error.path, error.backupPath].map(getBaseName);
+  return `If ${name} is missing, it is safe as ${backupName}, and is put back when you next open its folder here.`;
 }
 
 /** Returns the cause of a failure in the user's words, or in the device's for a refusal. */
