@@ -19,8 +19,8 @@ type Props = {
 export function TabScreen({ title, actions, children }: Props): ReactNode {
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
-  const { isLandscape, isNarrow, isShort } = useLayout();
-  const margin = isNarrow || isShort ? SPACING.md : SPACING.xl;
+  const { isLandscape, isPhoneSized } = useLayout();
+  const margin = isPhoneSized ? SPACING.md : SPACING.xl;
   const padding = {
     paddingTop: insets.top + SPACING.md,
     paddingLeft: margin,

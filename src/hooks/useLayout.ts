@@ -11,6 +11,8 @@ export type Layout = {
   isNarrow: boolean;
   /** A phone in landscape. */
   isShort: boolean;
+  /** Narrow or short. */
+  isPhoneSized: boolean;
   isLandscape: boolean;
 };
 
@@ -18,10 +20,12 @@ export type Layout = {
 export function useLayout(): Layout {
   const { width, height } = useWindowDimensions();
   const isShort = height < REGULAR_MIN_HEIGHT;
+  const isNarrow = width < REGULAR_MIN_WIDTH;
   return {
     isWide: width >= TWO_PANE_MIN_WIDTH && !isShort,
-    isNarrow: width < REGULAR_MIN_WIDTH,
+    isNarrow,
     isShort,
+    isPhoneSized: isNarrow || isShort,
     isLandscape: width > height,
   };
 }

@@ -49,6 +49,12 @@ export function RootTabs(): ReactNode {
 
 const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden' },
-  cornerGlow: { position: 'absolute', width: '100%', maxWidth: 560, aspectRatio: 1 },
+  cornerGlow: {
+    position: 'absolute',
+    width: '100%',
+    maxWidth: 560,
+    maxHeight: 560,
+    aspectRatio: 1,
+  },
   scene: { backgroundColor: 'transparent' },
 });

@@ -55,7 +55,7 @@ function RailButton({ tab, isSelected, onPress }: TabButtonProps): ReactNode {
 function BarButton({ tab, isSelected, onPress }: TabButtonProps): ReactNode {
   const styles = useStyles();
   const expansion = useAnimatedStyle(() => ({
-    flexGrow: withTiming(isSelected ? 1.7 : 1, { duration: ANIMATION_DURATION_MS }),
+    flexGrow: withTiming(isSelected ? 2 : 1, { duration: ANIMATION_DURATION_MS }),
   }));
   return (
     <Animated.View style={[styles.barSlot, expansion]}>

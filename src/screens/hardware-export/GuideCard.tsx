@@ -14,7 +14,6 @@ import { isCableRoute } from '../../store/hardware/HardwareState';
 import { usePalette } from '../../theme/ThemeProvider';
 import { SPACING } from '../../theme/tokens';
 import { CABLE_INSTRUCTION } from './hardwareMessages';
-import { useIsPhoneLayout } from './useIsPhoneLayout';
 
 type Guide = { icon: IconName; title: string; message: string };
 
@@ -38,7 +37,7 @@ const CABLE_WIDTH = 3;
 export function GuideCard(): ReactNode {
   const palette = usePalette();
   const { isWide } = useLayout();
-  const isPhoneLayout = useIsPhoneLayout();
+  const { isPhoneSized } = useLayout();
   const isSynth = useAppStore('hardware', (state) => state.target === 'synth');
   const isPattern = useAppStore('hardware', (state) => state.mapping !== null);
   const hasCable = useAppStore('hardware', (state) => isCableRoute(state.outputRoute));
@@ -49,7 +48,7 @@ export function GuideCard(): ReactNode {
     return (
       <Card style={styles.compactCard}>
         <ListRow
-          icon={isPhoneLayout ? undefined : 'hardware-chip-outline'}
+          icon={isPhoneSized ? undefined : 'hardware-chip-outline'}
           title={title}
           subtitle={message}
         />

@@ -3,14 +3,14 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/overlays/Sheet';
+import { useLayout } from '../../hooks/useLayout';
 import { OptionsCard } from './OptionsCard';
-import { useIsPhoneLayout } from './useIsPhoneLayout';
 
 /** Opens the options on a phone. A tablet shows them on the screen instead. */
 export function OptionsButton({ label }: { label: string }): ReactNode {
-  const isPhoneLayout = useIsPhoneLayout();
+  const { isPhoneSized } = useLayout();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  if (!isPhoneLayout) return null;
+  if (!isPhoneSized) return null;
   return (
     <>
       <Button

@@ -15,13 +15,13 @@ import { formatCount, formatTwoDigits } from '../../core/common/formatting';
 import { exceedsCapacity } from '../../core/logue/fitSample';
 import type { Module, Sample } from '../../core/mod-format/Module';
 import { useActions, useAppStore } from '../../hooks/useAppStore';
+import { useLayout } from '../../hooks/useLayout';
 import { getExportedSampleName } from '../../store/hardware/getExportedSampleName';
 import { getSampleStatus, isJobActive } from '../../store/hardware/HardwareState';
 import { usePalette } from '../../theme/ThemeProvider';
 import { SPACING } from '../../theme/tokens';
 import { describeFit } from './hardwareMessages';
 import { StatusBadge } from './StatusBadge';
-import { useIsPhoneLayout } from './useIsPhoneLayout';
 
 export function listUsedSampleNumbers({ samples }: Module): number[] {
   return samples.flatMap(({ data }, index) => (data.length > 0 ? [index + 1] : []));
@@ -72,7 +72,7 @@ type RowProps = { sample: Sample; sampleNumber: number; name: string };
 
 const SampleRow = memo(function SampleRow({ sample, sampleNumber, name }: RowProps): ReactNode {
   const palette = usePalette();
-  const isPhoneLayout = useIsPhoneLayout();
+  const { isPhoneSized } = useLayout();
   const isSynth = useAppStore('hardware', (state) => state.target === 'synth');
   const fitMethod = useAppStore('hardware', (state) => state.fitMethod);
   const status = useAppStore('hardware', (state) => getSampleStatus(state, sampleNumber));
@@ -108,10 +108,10 @@ const SampleRow = memo(function SampleRow({ sample, sampleNumber, name }: RowPro
           <>
             {hasSlotBadge && <Badge label={`Slot ${slot}`} />}
             {status && <StatusBadge status={status} />}
-            {!(isPhoneLayout && (hasSlotBadge || status)) && (
+            {!(isPhoneSized && (hasSlotBadge || status)) && (
               <SampleThumbnail
                 sample={sample}
-                width={isPhoneLayout ? 48 : 90}
+                width={isPhoneSized ? 48 : 90}
                 height={24}
                 color={palette.textMuted}
               />
@@ -119,7 +119,7 @@ const SampleRow = memo(function SampleRow({ sample, sampleNumber, name }: RowPro
           </>
         }
         controls={isSynth && <PreviewButton sampleNumber={sampleNumber} name={name} />}
-        style={!isPhoneLayout && styles.tabletRow}
+        style={!isPhoneSized && styles.tabletRow}
         onPress={() => toggleSample(sampleNumber)}
       />
       <Divider />

@@ -14,6 +14,7 @@ import { Touchable } from '../../components/Touchable';
 import { formatCount } from '../../core/common/formatting';
 import type { LibraryEntry } from '../../core/library/LibraryEntry';
 import { useActions, useAppStore } from '../../hooks/useAppStore';
+import { useLayout } from '../../hooks/useLayout';
 import type { HardwareState } from '../../store/hardware/HardwareState';
 import { describeLibraryError } from '../../store/library/libraryMessages';
 import { SPACING } from '../../theme/tokens';
@@ -21,7 +22,6 @@ import { ModulePickerSheet } from '../library/ModulePickerSheet';
 import { LockedDuringJob } from './LockedDuringJob';
 import { PatternPreview } from './PatternPreview';
 import { listUsedSampleNumbers, SampleChecklist } from './SampleChecklist';
-import { useIsPhoneLayout } from './useIsPhoneLayout';
 
 const CONTENT_SEGMENTS = [
   { value: 'sample', label: 'Samples' },
@@ -32,13 +32,13 @@ type Props = { entry: LibraryEntry };
 
 /** The chosen module with its samples or one of its patterns. */
 export function SourceCard({ entry }: Props): ReactNode {
-  const isPhoneLayout = useIsPhoneLayout();
+  const { isPhoneSized } = useLayout();
   const body = <SourceBody entry={entry} />;
   return (
-    <Card style={isPhoneLayout ? styles.grow : styles.fill}>
+    <Card style={isPhoneSized ? styles.grow : styles.fill}>
       <SourceHeader entry={entry} />
       <Divider />
-      {isPhoneLayout ? body : <ScrollView contentContainerStyle={styles.grow}>{body}</ScrollView>}
+      {isPhoneSized ? body : <ScrollView contentContainerStyle={styles.grow}>{body}</ScrollView>}
     </Card>
   );
 }
@@ -52,7 +52,7 @@ function describeSelection({ module, mapping, sampleNumbers }: HardwareState): s
 }
 
 function SourceHeader({ entry }: Props): ReactNode {
-  const isPhoneLayout = useIsPhoneLayout();
+  const { isPhoneSized } = useLayout();
   const isSampler = useAppStore('hardware', (state) => state.target === 'sampler');
   const content = useAppStore('hardware', (state) => state.samplerContent);
   const selectionText = useAppStore('hardware', describeSelection);
@@ -61,7 +61,7 @@ function SourceHeader({ entry }: Props): ReactNode {
 
   return (
     <LockedDuringJob>
-      <View style={[styles.header, !isPhoneLayout && styles.tabletHeader]}>
+      <View style={[styles.header, !isPhoneSized && styles.tabletHeader]}>
         <Touchable
           aria-label="Choose module"
           aria-valuetext={entry.displayName}

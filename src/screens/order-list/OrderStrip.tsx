@@ -98,11 +98,11 @@ function StripLabel({
   isPatternUnused: boolean;
   value: number;
 }): ReactNode {
-  const { isNarrow, isShort } = useLayout();
+  const { isPhoneSized } = useLayout();
   const valueText = formatTwoDigits(value);
   return (
     <View style={styles.label}>
-      {isNarrow || isShort ? (
+      {isPhoneSized ? (
         <ReadoutValue
           label={isPatternUnused ? 'Unused' : 'Pos'}
           value={valueText}

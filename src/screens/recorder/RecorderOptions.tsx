@@ -13,8 +13,8 @@ import { ListenRow } from './ListenRow';
 
 /** The two cards below the waveform, which change once there is a recording to review. */
 export function RecorderOptions({ recording }: { recording: Recording | null }): ReactNode {
-  const { isNarrow, isShort } = useLayout();
-  const isRow = !isNarrow && !isShort;
+  const { isShort, isPhoneSized } = useLayout();
+  const isRow = !isPhoneSized;
   const cardStyle = [styles.card, isRow && styles.cardInRow];
   return (
     <View style={[styles.options, isRow && styles.row, isShort && styles.fullHeight]}>

@@ -18,12 +18,12 @@ import { DrivePanel } from './DrivePanel';
 import { FileList } from './FileList';
 
 export function OnlineBrowser({ onUpload }: { onUpload: () => void }): ReactNode {
-  const { isWide, isNarrow, isShort } = useLayout();
+  const { isWide, isPhoneSized } = useLayout();
   const mountedImages = useAppStore('retro', (state) => state.mountedImages);
   useParentDirectoryOnBack();
 
   // A phone shows the drives in a sheet instead.
-  const driveCard = mountedImages && !isNarrow && !isShort && (
+  const driveCard = mountedImages && !isPhoneSized && (
     <ScrollingCard>
       <DrivePanel mountedImages={mountedImages} isHorizontal={!isWide} />
     </ScrollingCard>

@@ -20,7 +20,7 @@ import { UploadSheets } from './UploadSheets';
 
 export function RetroBrowserScreen(): ReactNode {
   const navigation = useStackNavigation();
-  const { isNarrow, isShort } = useLayout();
+  const { isNarrow, isPhoneSized } = useLayout();
   const { connectToAddress } = useActions('retro');
   const device = useAppStore('retro', (state) => state.device);
   const productName = useAppStore('retro', (state) => state.productName);
@@ -31,7 +31,6 @@ export function RetroBrowserScreen(): ReactNode {
 
   const isOnline = connectionState === 'online';
   const isEnabled = connectionState !== 'access-denied';
-  const isPhoneSized = isNarrow || isShort;
   const HeaderButton = isPhoneSized ? IconButton : Button;
   const addressText = formatAddress(device);
   const openSetup = (): void => navigation.navigate('DeviceSetup');
