@@ -21,7 +21,9 @@ const STEPS = {
   refresh: (app) => void app.actions.refreshLibrary(),
   moveToCloud: (app, { entry }) => void app.actions.moveToCloud(entry),
   moveToDevice: (app, { entry }) => void app.actions.moveToDevice(entry),
-  reopen: (app, { entry }) => app.actions.openModule(entry.id),
+  reopen: (app, { entry }) => void app.actions.openModule(entry.id),
+  rename: (app, { entry, revisionCount }) =>
+    void app.actions.renameModule(entry.id, `Mix${revisionCount}`),
   toggleConnection({ services: { cloudStorage } }) {
     cloudStorage.isOffline = !cloudStorage.isOffline;
   },

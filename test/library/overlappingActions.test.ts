@@ -65,3 +65,15 @@ test('a module that is being restored opens in the restored version', async () =
   await app.actions.openModule(entry.id);
   expect(app.getOpenRevision()).toBe(1);
 });
+
+test.each([
+  ['opened', 'playing', () => app.actions.openModule(entry.id)],
+  ['renamed', 'playing', () => app.actions.renameModule(entry.id, 'Anthem')],
+  ['moved', 'playing', () => app.actions.moveToCloud(entry)],
+  ['restored', 'stopped', () => app.actions.restoreBackup(entry.id, 0)],
+  ['deleted', 'stopped', () => app.actions.deleteModule(entry)],
+])('a playing module that is %s is then %s', async (_, expectedStatus, runAction) => {
+  await app.actions.togglePlayback(entry.id);
+  await runAction();
+  expect(app.playback.getState().status).toBe(expectedStatus);
+});

@@ -54,6 +54,7 @@ export async function startLibrary(services = createFakeServices()) {
     document,
     library,
     autosave,
+    playback,
     repository,
     actions: library.getState(),
     getEntries,

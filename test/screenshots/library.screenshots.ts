@@ -92,6 +92,7 @@ test('empty module picker', async ({ page }) => {
   await openScenario(page, 'incoming-module');
   await tapTab(page, 'Samples');
   await page.getByRole('button', { name: /^01 / }).first().tap();
+  await tapButton(page, 'Slot actions');
   await tapButton(page, 'From another module');
   await captureScreen(page, 'library-picker-empty');
 });

@@ -4,7 +4,7 @@ import { type Module, type Pattern, ROW_COUNT } from '../mod-format/Module';
 import { getPeriodNote, SEMITONES_PER_OCTAVE } from '../mod-format/notes';
 
 export const COVER_COLUMN_COUNT = 4;
-export const COVER_ROW_COUNT = 6;
+const COVER_ROW_COUNT = 6;
 export const MAX_COVER_LEVEL = 3;
 
 const HUE_COUNT = 360;

@@ -31,6 +31,8 @@ export function ModuleBrowser(): ReactNode {
   const [overlay, setOverlay] = useState<ModuleOverlay | null>(null);
 
   const { query, location, sortOrder } = options;
+  // During a search, the soft keyboard leaves too little height for both the card and the matches.
+  const hasContinueCard = !isNarrow && !isShort && query === '';
   const sortedEntries = useMemo(() => sortEntries(entries, sortOrder), [entries, sortOrder]);
   const matchingEntries = useMemo(
     () => filterEntries(sortedEntries, query, location),
@@ -51,7 +53,7 @@ export function ModuleBrowser(): ReactNode {
   return (
     <>
       <UnsavedBanner />
-      {!isNarrow && !isShort && <ContinueCard onOpen={openEntry} />}
+      {hasContinueCard && <ContinueCard onOpen={openEntry} />}
       <LibraryToolbar
         options={options}
         onChange={(changes) => setOptions({ ...options, ...changes })}

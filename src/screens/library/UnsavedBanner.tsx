@@ -19,7 +19,7 @@ export function UnsavedBanner(): ReactNode {
         icon="alert-circle-outline"
         title="Unsaved changes"
         titleColor="danger"
-        subtitle={`Free some space to save “${getDisplayName(moduleName)}”, or share it to keep a copy.`}
+        subtitle={`Free space to save “${getDisplayName(moduleName)}”, or share it.`}
         trailing={<Button label="Retry" onPress={() => void saveNow()} />}
       />
     </Card>

@@ -12,12 +12,12 @@ import {
 
 const RECENT_MONTH_COUNT = 6;
 
-/** Gives `Today`, `Yesterday`, `5 Jan` or `28 Dec 2025`. */
+/** Gives `Today`, `Yesterday`, `5 Jan` or `28 Dec 2025`, with non-breaking spaces. */
 export function formatDay(timeMs: number): string {
   if (isToday(timeMs)) return 'Today';
   if (isYesterday(timeMs)) return 'Yesterday';
   const isRecent = differenceInCalendarMonths(Date.now(), timeMs) <= RECENT_MONTH_COUNT;
-  return format(timeMs, isRecent ? 'd MMM' : 'd MMM yyyy');
+  return format(timeMs, isRecent ? 'd\u00a0MMM' : 'd\u00a0MMM\u00a0yyyy');
 }
 
 /** Returns the reason why the module cannot be opened, if there is one. */
