@@ -36,8 +36,7 @@ const CABLE_WIDTH = 3;
 /** Says how the export reaches the device. */
 export function GuideCard(): ReactNode {
   const palette = usePalette();
-  const { isWide } = useLayout();
-  const { isPhoneSized } = useLayout();
+  const { isWide, isPhoneSized } = useLayout();
   const isSynth = useAppStore('hardware', (state) => state.target === 'synth');
   const isPattern = useAppStore('hardware', (state) => state.mapping !== null);
   const hasCable = useAppStore('hardware', (state) => isCableRoute(state.outputRoute));
