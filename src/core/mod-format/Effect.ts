@@ -37,3 +37,6 @@ export const ExtendedEffect = {
   PatternDelay: 0xe,
   InvertLoop: 0xf,
 } as const;
+
+/** `9xx` starts a note at byte `xx * SAMPLE_OFFSET_UNIT`. */
+export const SAMPLE_OFFSET_UNIT = 256;

@@ -7,8 +7,13 @@ export const MIN_LOOP_LENGTH = 4;
 export const MAX_VOLUME = 64;
 export const MIN_FINETUNE = -8;
 export const MAX_FINETUNE = 7;
+export const FINETUNE_STEPS_PER_OCTAVE = 96;
 export const MAX_MODULE_NAME_LENGTH = 20;
 export const MAX_SAMPLE_NAME_LENGTH = 22;
+
+/** The format has no time signature; trackers assume this one. */
+export const ROWS_PER_BEAT = 4;
+export const ROWS_PER_BAR = 16;
 
 export const CHANNEL_COUNTS = [4, 6, 8] as const;
 export type ChannelCount = (typeof CHANNEL_COUNTS)[number];

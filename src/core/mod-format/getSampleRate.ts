@@ -1,7 +1,5 @@
-import type { Sample } from './Module';
+import { FINETUNE_STEPS_PER_OCTAVE, type Sample } from './Module';
 import { BASE_SAMPLE_RATE } from './notes';
-
-const FINETUNE_STEPS_PER_OCTAVE = 96;
 
 /** Returns the rate in Hz at which C-3 plays `sample`, finetune included. */
 export function getSampleRate({ finetune }: Sample): number {

@@ -1,12 +1,16 @@
 import { createRange } from '../common/numbers';
-import { EMPTY_SAMPLE, MAX_VOLUME, type Sample } from '../mod-format/Module';
+import {
+  EMPTY_SAMPLE,
+  MAX_VOLUME,
+  ROWS_PER_BAR,
+  ROWS_PER_BEAT,
+  type Sample,
+} from '../mod-format/Module';
 import { BASE_NOTE, BASE_SAMPLE_RATE, getNotePeriod } from '../mod-format/notes';
 import { startVoice, type Voice } from './Voice';
 
 export const METRONOME_GAIN = 0.5;
 
-const ROWS_PER_BEAT = 4;
-const ROWS_PER_BAR = 16;
 const ACCENT_NOTE = BASE_NOTE + 7;
 const CLICK_FREQUENCY_HZ = 1000;
 const CLICK_LENGTH = 500;

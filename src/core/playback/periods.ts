@@ -1,4 +1,5 @@
 import { clampNumber } from '../common/numbers';
+import { FINETUNE_STEPS_PER_OCTAVE } from '../mod-format/Module';
 import {
   getPeriodNote,
   MIN_NOTE,
@@ -10,7 +11,6 @@ import type { Dialect } from './dialect';
 
 export const MIN_FAST_TRACKER_PERIOD = 28;
 const MAX_FAST_TRACKER_PERIOD = 3424;
-const FINETUNE_STEPS_PER_OCTAVE = 96;
 
 /** The table as ProTracker holds it in memory: contiguous rows that each end with a 0. */
 const CONTIGUOUS_TABLE = PERIOD_TABLE.flatMap((periods) => [...periods, 0]);

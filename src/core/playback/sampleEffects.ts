@@ -1,8 +1,8 @@
 import { replaceElement } from '../common/arrays';
+import { SAMPLE_OFFSET_UNIT } from '../mod-format/Effect';
 import type { Channel, ChannelContext } from './Channel';
 import { enterNextPass, getPassEnd, startVoice } from './Voice';
 
-const BYTES_PER_OFFSET_STEP = 256;
 const INVERT_THRESHOLD = 128;
 const INVERT_RATES = [0, 5, 6, 7, 8, 10, 11, 13, 16, 19, 22, 26, 32, 43, 64, 128];
 
@@ -40,7 +40,7 @@ export function restartSample(channel: Channel, { samples, dialect }: ChannelCon
 /** `9xx`. */
 export function addSampleOffset(channel: Channel, parameter: number): void {
   if (parameter !== 0) channel.offsetParameter = parameter;
-  channel.startOffset += channel.offsetParameter * BYTES_PER_OFFSET_STEP;
+  channel.startOffset += channel.offsetParameter * SAMPLE_OFFSET_UNIT;
 }
 
 /** `EFx`. */

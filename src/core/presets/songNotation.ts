@@ -7,11 +7,10 @@ import {
   hasEffect,
   type Module,
   ROW_COUNT,
+  ROWS_PER_BAR,
 } from '../mod-format/Module';
 import { parseCell } from '../mod-format/parseCell';
 import { addPresetSamples, PRESET_SAMPLES, type PresetSample } from './presetSamples';
-
-const ROWS_PER_BAR = 16;
 
 /** A cell that names its preset, since slots are assigned when the song is assembled. */
 type Step = Readonly<{ cell: Cell; preset?: PresetSample }>;

@@ -1,10 +1,9 @@
-import { Effect } from '../mod-format/Effect';
+import { Effect, SAMPLE_OFFSET_UNIT } from '../mod-format/Effect';
 import { type Cell, MAX_VOLUME, type Row, type Sample } from '../mod-format/Module';
 import { BASE_NOTE, getPeriodNote, shiftNoteIntoRange } from '../mod-format/notes';
 import { MAX_PARAMETER_VALUE, NEUTRAL_SPEED } from './VolcaPattern';
 
 const MAX_SEMITONE_COUNT = 24;
-const BYTES_PER_OFFSET_STEP = 256;
 
 /** The values that a part has from one row on. */
 export type StepEvent = Readonly<{
@@ -97,7 +96,7 @@ class VoiceCollector {
       isTriggered: true,
       speed: convertPeriod(cell.period),
       level: convertFraction(channel.volume / MAX_VOLUME),
-      startPoint: convertFraction((offsetParameter * BYTES_PER_OFFSET_STEP) / frameCount),
+      startPoint: convertFraction((offsetParameter * SAMPLE_OFFSET_UNIT) / frameCount),
     };
     const voice = this.getVoice(channelIndex, channel.sampleNumber);
     voice.events[rowIndex] = event;

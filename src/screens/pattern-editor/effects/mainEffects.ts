@@ -4,6 +4,7 @@ import {
   formatSigned,
   formatTwoDigits,
 } from '../../../core/common/formatting';
+import { SAMPLE_OFFSET_UNIT } from '../../../core/mod-format/Effect';
 import { MAX_SONG_LENGTH, MAX_VOLUME } from '../../../core/mod-format/Module';
 import { MIN_BPM } from '../../../core/mod-format/tempo';
 import type { EffectDefinition } from './EffectDefinition';
@@ -18,8 +19,6 @@ import {
   SPEED_CONTROL,
   VOLUME_SLIDE_CONTROL,
 } from './parameterControls';
-
-const SAMPLE_OFFSET_UNIT = 256;
 
 const CHORD_NAME_BY_ARPEGGIO: Record<number, string | undefined> = {
   0x27: 'Sus2',

@@ -6,15 +6,13 @@ import {
   type SkTypeface,
 } from '@shopify/react-native-skia';
 
-import { type Row, ROW_COUNT } from '../../../core/mod-format/Module';
+import { type Row, ROW_COUNT, ROWS_PER_BAR, ROWS_PER_BEAT } from '../../../core/mod-format/Module';
 import type { Palette } from '../../../theme/palettes';
 import { createPaint } from './createPaint';
 import { getRangeBounds, type GridMetrics } from './gridMetrics';
 import type { GridScene } from './gridScene';
-import { RowPainter, ROWS_PER_BEAT } from './RowPainter';
+import { RowPainter } from './RowPainter';
 import { getSelectionHandles, HANDLE_RADIUS } from './selectionHandles';
-
-const ROWS_PER_BAR = 16;
 
 type PaintName = 'beat' | 'bar' | 'fade' | 'boundary' | 'selection' | 'handle';
 

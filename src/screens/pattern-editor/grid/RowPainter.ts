@@ -14,13 +14,17 @@ import {
   formatCellNote,
   formatCellSample,
 } from '../../../core/mod-format/formatCell';
-import { type Cell, hasEffect, type Row, ROW_COUNT } from '../../../core/mod-format/Module';
+import {
+  type Cell,
+  hasEffect,
+  type Row,
+  ROW_COUNT,
+  ROWS_PER_BEAT,
+} from '../../../core/mod-format/Module';
 import type { ColorName, Palette } from '../../../theme/palettes';
 import { getEffectDefinition } from '../effects/effectCatalog';
 import { createPaint } from './createPaint';
 import type { GridMetrics } from './gridMetrics';
-
-export const ROWS_PER_BEAT = 4;
 
 /** JetBrains Mono's cap height, as a fraction of the font size. */
 const CAP_HEIGHT_RATIO = 0.73;

@@ -1,8 +1,6 @@
 import { formatCount, formatHex, formatInteger } from '../../../core/common/formatting';
+import { SAMPLE_OFFSET_UNIT } from '../../../core/mod-format/Effect';
 import type { FrameRange } from '../../../core/sampling/FrameRange';
-
-/** The effect `9xx` starts a note at byte `xx * 256`. */
-const SAMPLE_OFFSET_UNIT = 256;
 
 export function describeSelection(selection: FrameRange | null): string {
   if (!selection) return 'Drag to select · Pinch to zoom';
