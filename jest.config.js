@@ -28,6 +28,7 @@ const appProject = {
 
 module.exports = {
   projects: [logicProject, appProject],
+  maxWorkers: '100%',
   // The first render transforms React Native's lazily required files when the cache is cold.
   testTimeout: 120_000,
 };

@@ -32,7 +32,7 @@ async function startSending() {
   await advanceTime(500);
 }
 
-test('acceptance check 12: sample 1 reaches slot 5, at 100% and done', async () => {
+test('sample 1 reaches slot 5, at 100% and done', async () => {
   await pressButton('Target slot');
   fireEvent.changeText(screen.getByLabelText('Slot number'), '5');
   await pressButton('Set');

@@ -65,7 +65,7 @@ function measureSongFrequency(module) {
   return measureAudioFrequency(renderSong(module, options));
 }
 
-test('acceptance 7: a denied microphone shows the message and links to system settings', async () => {
+test('a denied microphone shows the message and links to system settings', async () => {
   services.microphone.openErrorCode = 'permissionDenied';
   await openRecorder();
   expect(screen.getByText('Microphone access is off')).toBeOnTheScreen();

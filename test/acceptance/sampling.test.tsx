@@ -76,7 +76,7 @@ async function measureOutputLevel() {
 describe('Sample Editor', () => {
   beforeEach(openSampleEditor);
 
-  test('acceptance 6: a loop end dragged past a 1,000-byte sample clamps to 1,000', async () => {
+  test('a loop end dragged past a 1,000-byte sample clamps to 1,000', async () => {
     await dragHorizontally('loop-end-pan', 620, 300, 900);
     expect(screen.getByLabelText('Loop end')).toHaveAccessibilityValue({ text: '1,000' });
     expect((await readSavedModule()).samples[0]).toMatchObject({ loopStart: 200, loopLength: 800 });

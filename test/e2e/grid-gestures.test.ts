@@ -96,14 +96,14 @@ test('two fingers on the piano write two notes', async ({ page }) => {
 });
 
 test('a second finger plays two keys while the first holds its key', async ({ page }) => {
-  const held = await getKeyPoint(page, 'C-3', 0);
+  const heldKeyPoint = await getKeyPoint(page, 'C-3', 0);
   const [first, second] = [await getKeyPoint(page, 'E-3', 1), await getKeyPoint(page, 'G-3', 1)];
   await dispatchTouches(
     page,
-    ['touchStart', [held]],
-    ['touchStart', [held, first]],
+    ['touchStart', [heldKeyPoint]],
+    ['touchStart', [heldKeyPoint, first]],
     ['touchEnd', [first]],
-    ['touchStart', [held, second]],
+    ['touchStart', [heldKeyPoint, second]],
   );
   expect(await readSavedNotes(page)).toEqual(['C-3', 'E-3', 'G-3']);
 });

@@ -36,12 +36,12 @@ describe('joining', () => {
     expect(peers.map((peer) => peer.state.peerCount)).toEqual([2, 2, 2]);
   });
 
-  test("a newcomer adopts the session's tempo", () => {
-    const newcomer = network.startPeer(140);
-    expect([founder.state.bpm, newcomer.state.bpm]).toEqual([100, 100]);
+  test("a joining peer adopts the session's tempo", () => {
+    const joiningPeer = network.startPeer(140);
+    expect([founder.state.bpm, joiningPeer.state.bpm]).toEqual([100, 100]);
   });
 
-  test("a newcomer leaves the session's beat untouched", () => {
+  test("a joining peer leaves the session's beat untouched", () => {
     const expectedBeat = getPeerBeat(founder, 5000);
     network.startPeer(140);
     expect(getPeerBeat(founder, 5000)).toBe(expectedBeat);
@@ -49,9 +49,9 @@ describe('joining', () => {
 
   test('a busy JavaScript thread causes no phase error', () => {
     network.handlerDelayMs = 16;
-    const newcomer = network.startPeer(140);
+    const joiningPeer = network.startPeer(140);
     jest.advanceTimersByTime(1000);
-    expect(getPhaseErrorMs(getPeerBeat(newcomer), getPeerBeat(founder), 100)).toBeLessThan(0.01);
+    expect(getPhaseErrorMs(getPeerBeat(joiningPeer), getPeerBeat(founder), 100)).toBeLessThan(0.01);
   });
 
   test('two peers that start at the same time agree on one session', () => {
@@ -126,7 +126,7 @@ describe('a session of two', () => {
     expect(Math.floor(reportBeat)).toBe(8);
   });
 
-  test('a newcomer is not started by a session that already plays', () => {
+  test('a joining peer is not started by a session that already plays', () => {
     member.session.setPlaying(true, member.host.getTimeMs());
     expect(network.startPeer(125).transportEvents).toEqual([]);
   });

@@ -47,25 +47,25 @@ describe('without peers', () => {
     expect(app.onsetTimesMs[0] - pressTimeMs).toBeLessThan(app.audioEngine.outputLatencyMs + 30);
   });
 
-  test('Play starts a newcomer, also after an interrupted song', async () => {
+  test('Play starts a joining peer, also after an interrupted song', async () => {
     app.stores.settings.getState().updateSettings({ linkStartStopEnabled: true });
     await app.playSong(200);
     app.audioEngine.interruptOutput();
-    const newcomer = app.network.startPeer(120);
+    const joiningPeer = app.network.startPeer(120);
     await app.playSong(500);
-    expect(newcomer.transportEvents).toEqual([true]);
+    expect(joiningPeer.transportEvents).toEqual([true]);
   });
 
-  test("a newcomer adopts the open module's tempo", () => {
+  test("a joining peer adopts the open module's tempo", () => {
     app.stores.document.getState().openDocument('slow song', buildSong('F50'));
     expect(app.network.startPeer(120).state.bpm).toBe(80);
   });
 
-  test('a newcomer adopts the phase of the playing song, which does not move', async () => {
+  test('a joining peer adopts the phase of the playing song, which does not move', async () => {
     await app.playSong(1300);
-    const newcomer = app.network.startPeer(120);
+    const joiningPeer = app.network.startPeer(120);
     await advanceTime(2000);
-    expect(getLargestErrorMs(newcomer, 1)).toBeLessThan(0.6);
+    expect(getLargestErrorMs(joiningPeer, 1)).toBeLessThan(0.6);
   });
 });
 

@@ -32,8 +32,8 @@ export function createRemoteControlActions(context: RetroContext): RemoteControl
   async function sendModule({ module, name }: NamedModule): Promise<void> {
     await retroLink.playModule(serializeModule(module));
     // The device confirms any module, whether or not its player can read it.
-    const caveat = `Its player may not support ${module.channelCount} channels.`;
-    showPlayingToast(name, module.channelCount > AMIGA_CHANNEL_COUNT ? caveat : undefined);
+    const channelWarning = `Its player may not support ${module.channelCount} channels.`;
+    showPlayingToast(name, module.channelCount > AMIGA_CHANNEL_COUNT ? channelWarning : undefined);
   }
 
   async function connectAndSendModule(namedModule: NamedModule): Promise<void> {
