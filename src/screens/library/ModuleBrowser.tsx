@@ -22,7 +22,7 @@ const UNFILTERED = { query: '', location: 'all' } as const;
 
 /** The Library once it holds at least one module. */
 export function ModuleBrowser(): ReactNode {
-  const { isNarrow, isShort } = useLayout();
+  const { isPhoneSized } = useLayout();
   const entries = useAppStore('library', (library) => library.entries);
   const { openModule } = useActions('library');
   const navigation = useNavigation();
@@ -32,7 +32,7 @@ export function ModuleBrowser(): ReactNode {
 
   const { query, location, sortOrder } = options;
   // During a search, the soft keyboard leaves too little height for both the card and the matches.
-  const hasContinueCard = !isNarrow && !isShort && query === '';
+  const hasContinueCard = !isPhoneSized && query === '';
   const sortedEntries = useMemo(() => sortEntries(entries, sortOrder), [entries, sortOrder]);
   const matchingEntries = useMemo(
     () => filterEntries(sortedEntries, query, location),

@@ -17,6 +17,7 @@ import {
 const PROGRESS_INTERVAL_MS = 300;
 
 type FileVersion = Pick<FileInfo, 'size' | 'modifiedAtMs'>;
+type ModuleFile = FileVersion & { moduleId: string };
 type ListedFile = { moduleId: string; file: FileVersion; readBytes(): Promise<Uint8Array | null> };
 
 /** Derives the Library's entries from the files. Only new and changed files are read. */
@@ -76,18 +77,21 @@ export class LibraryScanner {
 
   /** Returns the result of the latest scans, newest first. */
   getEntries(): LibraryEntry[] {
-    const entries: LibraryEntry[] = [];
-    this.deviceFilesById.forEach((file, moduleId) => {
-      entries.push(
-        this.createEntry(moduleId, file, this.linksById.has(moduleId) ? 'pending' : null),
-      );
-    });
-    for (const link of this.getLinksWithoutEdits()) {
-      const entry = this.createCloudEntry(link);
-      // An interrupted move to the cloud can leave an empty file.
-      if (entry && !(entry.isUnsupported && entry.size === 0)) entries.push(entry);
+    const files: ModuleFile[] = [];
+    function addFile({ size, modifiedAtMs }: FileVersion, moduleId: string): void {
+      files.push({ moduleId, size, modifiedAtMs });
     }
-    return entries.sort((first, second) => second.modifiedAtMs - first.modifiedAtMs);
+    this.deviceFilesById.forEach(addFile);
+    for (const { moduleId, fileName } of this.getLinksWithoutEdits()) {
+      const record = this.index.getRecord(moduleId);
+      const file = this.cloudFilesByName.get(fileName) ?? record;
+      // An interrupted move to the cloud can leave an empty file.
+      if (file && !(file.size === 0 && record?.summary === null)) addFile(file, moduleId);
+    }
+    // Sorting first allocates the entries in list order, so that a search has few cache misses.
+    return files
+      .sort((first, second) => second.modifiedAtMs - first.modifiedAtMs)
+      .map((file) => this.createEntry(file));
   }
 
   private async listDeviceFiles(): Promise<void> {
@@ -138,21 +142,18 @@ export class LibraryScanner {
     this.index.setRecord({ moduleId, size, modifiedAtMs, summary: summarizeModuleFile(bytes) });
   }
 
-  private createCloudEntry({ moduleId, fileName }: CloudLink): LibraryEntry | undefined {
-    const listedFile = this.cloudFilesByName.get(fileName);
-    const file = listedFile ?? this.index.getRecord(moduleId);
+  private getCloudStatus(moduleId: string): LibraryEntry['cloudStatus'] {
+    const link = this.linksById.get(moduleId);
+    if (!link) return null;
+    if (this.deviceFilesById.has(moduleId)) return 'pending';
     const isAvailable =
       this.isCloudReachable &&
-      listedFile?.isDownloaded !== false &&
+      this.cloudFilesByName.get(link.fileName)?.isDownloaded !== false &&
       !this.unreadableIds.has(moduleId);
-    return file && this.createEntry(moduleId, file, isAvailable ? 'synced' : 'unavailable');
+    return isAvailable ? 'synced' : 'unavailable';
   }
 
-  private createEntry(
-    id: string,
-    { size, modifiedAtMs }: FileVersion,
-    cloudStatus: LibraryEntry['cloudStatus'],
-  ): LibraryEntry {
+  private createEntry({ moduleId: id, size, modifiedAtMs }: ModuleFile): LibraryEntry {
     const record = this.index.getRecord(id);
     const summary = record?.summary ?? null;
     const fileName = this.linksById.get(id)?.fileName ?? getOriginalFileName(id);
@@ -163,7 +164,7 @@ export class LibraryScanner {
       searchText: [foldText(fileName), summary?.searchText ?? ''].join(' '),
       size,
       modifiedAtMs,
-      cloudStatus,
+      cloudStatus: this.getCloudStatus(id),
       summary,
       isUnsupported: record?.summary === null,
     };
