@@ -35,6 +35,7 @@ export async function tapCell(page, address) {
 
 export async function tapMenuTool(page, name) {
   await tapButton(page, 'Menu');
+  await getControl(page, 'button', 'Close').waitFor();
   await tapButton(page, name);
 }
 
