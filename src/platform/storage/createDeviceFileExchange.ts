@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { addEventListener, getInitialURL } from 'expo-linking';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import type { FileExchange } from '../../services/storage/FileExchange';
 import { convertErrors } from './convertErrors';
@@ -10,6 +10,10 @@ import { createTemporaryFile } from './temporaryFiles';
 
 export function createDeviceFileExchange(): FileExchange {
   let hasReadInitialUrl = false;
+  // After the background, Android can start a new activity with a new launch intent.
+  AppState.addEventListener('change', (state) => {
+    if (Platform.OS === 'android' && state === 'background') hasReadInitialUrl = false;
+  });
 
   return {
     createTemporaryFile,
@@ -31,8 +35,7 @@ export function createDeviceFileExchange(): FileExchange {
         if (files.length > 0) listener(files);
       }
 
-      // Android can start a new activity, with a new launch intent, in a running process.
-      if (!hasReadInitialUrl || Platform.OS === 'android') void getInitialURL().then(handleUrl);
+      if (!hasReadInitialUrl) void getInitialURL().then(handleUrl);
       hasReadInitialUrl = true;
       const subscription = addEventListener('url', ({ url }) => void handleUrl(url));
       return () => subscription.remove();

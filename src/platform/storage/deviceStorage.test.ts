@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { addEventListener, getInitialURL } from 'expo-linking';
 import { clearSharedPayloads, getSharedPayloads, shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { documentAccessModule } from '../../../modules/document-access';
 import { contentsByUri, disk } from '../../../test/support/fakeExpoFileSystem';
@@ -134,6 +134,22 @@ describe('incoming files', () => {
     await jest.advanceTimersByTimeAsync(0);
     return receivedFiles;
   }
+
+  test.each([
+    ['active', 1],
+    ['background', 2],
+  ])(
+    'on Android, a second listener after the state %s makes %i launch URL reads',
+    (state, readCount) => {
+      Platform.OS = 'android';
+      getInitialURL.mockResolvedValue(null);
+      const fileExchange = createDeviceFileExchange();
+      fileExchange.addIncomingFilesListener(() => {});
+      AppState.addEventListener.mock.lastCall[1](state);
+      fileExchange.addIncomingFilesListener(() => {});
+      expect(getInitialURL).toHaveBeenCalledTimes(readCount);
+    },
+  );
 
   test.each([
     ['ios', { initialUrl: INBOX_URI }],
