@@ -41,9 +41,11 @@ function layOutScope(
   const left = (channelIndex + 0.5) * channelWidth - width / 2;
   const spacing = width / (values.length - 1);
   const centerY = headerHeight - BOTTOM_OFFSET;
+  // The height follows the square root of the level, so that a quiet channel still shows its shape.
+  const gain = AMPLITUDE / Math.sqrt(Math.max(...values, -Math.min(...values)) || 1);
   return values.map((value, index) => ({
     x: left + index * spacing,
-    y: centerY - value * AMPLITUDE,
+    y: centerY - value * gain,
   }));
 }
 
