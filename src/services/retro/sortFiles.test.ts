@@ -11,7 +11,11 @@ test('directories come first, and letter case is ignored', () => {
   expect(sortPaths(['/B.sid', '/z', '/a.sid'])).toEqual(['/z', '/a.sid', '/B.sid']);
 });
 
+test('numbers sort by value', () => {
+  expect(sortPaths(['/disk10.d64', '/disk2.d64'])).toEqual(['/disk2.d64', '/disk10.d64']);
+});
+
 test('a listing that takes several steps is sorted and keeps equal names', () => {
   const paths = createRange(5000).map((index) => `/${(index * 7919) % 2500}.sid`);
-  expect(sortPaths(paths)).toEqual([...paths].sort());
+  expect(sortPaths(paths)).toEqual(createRange(5000).map((index) => `/${index >> 1}.sid`));
 });

@@ -22,12 +22,17 @@ function* sortEntries(entries: SortEntry[]): Job<SortEntry[]> {
   return lowerEntries.concat(equalEntries, higherEntries);
 }
 
+/** Makes `disk2` sort before `disk10`. */
+function padNumbers(text: string): string {
+  return text.replace(/\d+/g, (digits) => digits.padStart(10, '0'));
+}
+
 /** Sorts directories first, then by name without case. Reports no progress. */
 export function* sortFiles(files: readonly RemoteFile[]): Job<RemoteFile[]> {
   // Precomputed keys avoid localeCompare, which crosses into Java for each call on Android.
   const entries = files.map((file) => ({
     file,
-    key: (file.type === 'directory' ? '0' : '1') + file.path.toLowerCase(),
+    key: (file.type === 'directory' ? '0' : '1') + padNumbers(file.path.toLowerCase()),
   }));
   return (yield* sortEntries(entries)).map(({ file }) => file);
 }
