@@ -41,11 +41,11 @@ const PAPER: Palette = {
   danger: '#cf222e',
   success: '#0a7a4b',
   warning: '#9a5b00',
-  sampleNumber: '#0968ad',
+  sampleNumber: '#0860a0',
   pitchEffect: '#7440c9',
-  volumeEffect: '#0a7a4b',
-  sequenceEffect: '#bd246b',
-  otherEffect: '#a84a00',
+  volumeEffect: '#086b42',
+  sequenceEffect: '#b01f62',
+  otherEffect: '#9c4500',
   whiteKey: '#ffffff',
 };
 

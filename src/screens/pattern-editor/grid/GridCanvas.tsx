@@ -57,7 +57,7 @@ export const GridCanvas = memo(function GridCanvas({ metrics, scroll }: Props): 
         width={width}
         height={rowHeight}
         color={cursorColor}
-        opacity={0.14}
+        opacity={0.12}
       />
       <Group clip={bodyBounds}>
         <Group transform={rowTransform}>

@@ -33,7 +33,7 @@ export class GridPainter {
     this.patternHeight = ROW_COUNT * metrics.rowHeight;
     this.paints = {
       beat: createPaint(palette.text, 0.035),
-      bar: createPaint(palette.text, 0.07),
+      bar: createPaint(palette.text, 0.06),
       fade: createPaint(palette.surface, 0.68),
       boundary: createPaint(palette.placeholder),
       selection: createPaint(palette.sampleNumber, 0.18),
