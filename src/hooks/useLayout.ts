@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native';
 const TWO_PANE_MIN_WIDTH = 900;
 const REGULAR_MIN_WIDTH = 600;
 const REGULAR_MIN_HEIGHT = 500;
+const REGULAR_PHONE_MIN_HEIGHT = 720;
 
 export type Layout = {
   /** Room for two panes, such as a tablet in landscape. */
@@ -13,6 +14,8 @@ export type Layout = {
   isShort: boolean;
   /** Narrow or short. */
   isPhoneSized: boolean;
+  /** Narrow, and lower than most phones in portrait. */
+  isSmallPhone: boolean;
   isLandscape: boolean;
 };
 
@@ -26,6 +29,7 @@ export function useLayout(): Layout {
     isNarrow,
     isShort,
     isPhoneSized: isNarrow || isShort,
+    isSmallPhone: isNarrow && height < REGULAR_PHONE_MIN_HEIGHT,
     isLandscape: width > height,
   };
 }

@@ -23,7 +23,7 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 export function RootNavigator(): ReactNode {
   const palette = usePalette();
   const isDarkTheme = useIsDarkTheme();
-  const [areTabsVisible, setAreTabsVisible] = useState(true);
+  const [routeName, setRouteName] = useState('Tabs');
   const theme: Theme = {
     ...DefaultTheme,
     dark: isDarkTheme,
@@ -33,7 +33,7 @@ export function RootNavigator(): ReactNode {
   return (
     <NavigationContainer
       theme={theme}
-      onStateChange={(state) => setAreTabsVisible(state?.index === 0)}
+      onStateChange={(state) => state && setRouteName(state.routes[state.index].name)}
     >
       <StatusBar style={isDarkTheme ? 'light' : 'dark'} />
       <OverlayProvider>
@@ -53,7 +53,7 @@ export function RootNavigator(): ReactNode {
         <ExportHost />
         <SampleTaskHost />
       </OverlayProvider>
-      <ToastHost edge={areTabsVisible ? 'bottom' : 'top'} />
+      <ToastHost routeName={routeName} />
     </NavigationContainer>
   );
 }

@@ -16,7 +16,7 @@ import { Overlay } from './Overlay';
 
 const MAX_WIDTH = 560;
 const ANIMATION_CONFIG = { duration: ANIMATION_DURATION_MS };
-const LIST_SNAP_POINTS = ['90%'];
+const LIST_SNAP_POINTS = ['100%'];
 
 export type SheetProps = {
   title: string;

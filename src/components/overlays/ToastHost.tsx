@@ -11,7 +11,7 @@ import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Icon, type IconName } from '../Icon';
 import { Touchable } from '../Touchable';
-import { type ToastEdge, useToastPosition } from './useToastPosition';
+import { useToastPosition } from './useToastPosition';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 6000;
@@ -23,9 +23,9 @@ const ICON_BY_KIND: Record<ToastKind, { name: IconName; color: ColorName }> = {
   error: { name: 'alert-circle', color: 'danger' },
 };
 
-export function ToastHost({ edge }: { edge: ToastEdge }): ReactNode {
+export function ToastHost({ routeName }: { routeName: string }): ReactNode {
   const styles = useStyles();
-  const position = useToastPosition(edge);
+  const position = useToastPosition(routeName);
   const toast = useAppStore('toast', (state) => state.currentToast);
   const { dismissToast } = useActions('toast');
 

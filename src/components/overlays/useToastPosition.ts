@@ -3,21 +3,20 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '../../hooks/useLayout';
 
-/** The editors show toasts at the top, since the piano is at the bottom. */
-export type ToastEdge = 'top' | 'bottom';
-
-/** Below the editor's header rows and order strip. */
-const TOP_OFFSETS = { short: 60, narrow: 164, regular: 112 };
+const BELOW_HEADER_OFFSET = 56;
+const BELOW_ORDER_STRIP_OFFSETS = { narrow: 164, regular: 112 };
 
 /** In portrait, above the bottom bar and the mini player. */
 const BOTTOM_OFFSETS = { landscape: 28, portrait: 160 };
 
-export function useToastPosition(edge: ToastEdge): ViewStyle {
+/** Only the root tabs show toasts at the bottom, where other screens have a piano or a keyboard. */
+export function useToastPosition(routeName: string): ViewStyle {
   const insets = useSafeAreaInsets();
-  const { isNarrow, isShort, isLandscape } = useLayout();
-  if (edge === 'bottom') {
+  const { isNarrow, isShort, isSmallPhone, isLandscape } = useLayout();
+  if (routeName === 'Tabs') {
     return { bottom: insets.bottom + BOTTOM_OFFSETS[isLandscape ? 'landscape' : 'portrait'] };
   }
-  if (isShort) return { top: insets.top + TOP_OFFSETS.short };
-  return { top: insets.top + TOP_OFFSETS[isNarrow ? 'narrow' : 'regular'] };
+  if (routeName !== 'Module' || isShort || isSmallPhone)
+    return { top: insets.top + BELOW_HEADER_OFFSET };
+  return { top: insets.top + BELOW_ORDER_STRIP_OFFSETS[isNarrow ? 'narrow' : 'regular'] };
 }

@@ -36,18 +36,6 @@ export function FormActions({ form, saveLabel, isSaving, onSave }: Props): React
 
   return (
     <>
-      {result && (
-        <Card role="status" aria-live="polite">
-          <ListRow {...describeResult(result)} />
-        </Card>
-      )}
-      {result?.state === 'access-denied' && (
-        <Button
-          label="Open settings"
-          icon="open-outline"
-          onPress={() => system.openSystemSettings()}
-        />
-      )}
       <HorizontalStack style={styles.buttons}>
         <Button
           label="Test connection"
@@ -64,6 +52,18 @@ export function FormActions({ form, saveLabel, isSaving, onSave }: Props): React
           onPress={onSave}
         />
       </HorizontalStack>
+      {result && (
+        <Card role="status" aria-live="polite">
+          <ListRow {...describeResult(result)} />
+        </Card>
+      )}
+      {result?.state === 'access-denied' && (
+        <Button
+          label="Open settings"
+          icon="open-outline"
+          onPress={() => system.openSystemSettings()}
+        />
+      )}
     </>
   );
 }

@@ -14,7 +14,7 @@ import { TransferCard } from './TransferCard';
 
 /** Loads the module of `entry` while the screen is focused, and arranges the cards. */
 export function ExportPanes({ entry }: { entry: LibraryEntry }): ReactNode {
-  const { isWide, isNarrow, isShort } = useLayout();
+  const { isWide, isNarrow, isShort, isSmallPhone } = useLayout();
   const target = useAppStore('hardware', (state) => state.target);
   const hasModule = useAppStore('hardware', (state) => state.module !== null);
   const { loadModule, leaveScreen } = useActions('hardware');
@@ -34,8 +34,9 @@ export function ExportPanes({ entry }: { entry: LibraryEntry }): ReactNode {
     return (
       <>
         <ScrollingPane key={target}>
-          {hasModule && <GuideCard />}
+          {hasModule && !isSmallPhone && <GuideCard />}
           {sourceCard}
+          {hasModule && isSmallPhone && <GuideCard />}
         </ScrollingPane>
         {hasModule && <View style={styles.bottomPane}>{exportCard}</View>}
       </>
@@ -45,10 +46,12 @@ export function ExportPanes({ entry }: { entry: LibraryEntry }): ReactNode {
     return (
       <View style={[styles.row, styles.fill]}>
         <ScrollingPane key={target}>{sourceCard}</ScrollingPane>
-        <ScrollingPane>
-          {exportCard}
-          <GuideCard />
-        </ScrollingPane>
+        {hasModule && (
+          <ScrollingPane>
+            {exportCard}
+            <GuideCard />
+          </ScrollingPane>
+        )}
       </View>
     );
   }
@@ -89,7 +92,6 @@ function ScrollingPane({ children }: { children: ReactNode }): ReactNode {
     <ScrollView
       style={styles.pane}
       contentContainerStyle={styles.paneContent}
-      showsVerticalScrollIndicator={false}
       alwaysBounceVertical={false}
     >
       {children}

@@ -118,7 +118,7 @@ function TargetSlotRow({ lastSlot }: { lastSlot: number }): ReactNode {
         <PromptDialog
           icon="hardware-chip-outline"
           title="Target slot"
-          message="The first sample goes here, and the others follow it."
+          message="The first sample goes here. The rest follow."
           fieldLabel="Slot number"
           inputMode="numeric"
           initialText={String(slot)}

@@ -29,7 +29,7 @@ export function PatternPreview({ module, mapping }: Props): ReactNode {
     <>
       <ListRow
         title={`${formatCount(mapping.voices.length, 'part')}, ${formatCount(mapping.rowCount, 'step')}`}
-        subtitle={`Set the volca to ${Number(mapping.bpm.toFixed(1))} BPM`}
+        subtitle={`Set the volca to ${Number(mapping.bpm.toFixed(1))} BPM. Anything left out is listed below the parts.`}
         controls={
           <LockedDuringJob>
             <Stepper
@@ -48,7 +48,7 @@ export function PatternPreview({ module, mapping }: Props): ReactNode {
         <StateMessage
           icon="grid-outline"
           title="Nothing plays here"
-          message="This pattern has no notes with a sample. Choose another pattern."
+          message="Add notes in the editor, or choose another pattern or module."
         />
       ) : (
         <>

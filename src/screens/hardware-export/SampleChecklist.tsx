@@ -21,11 +21,8 @@ import { getSampleStatus, isJobActive } from '../../store/hardware/HardwareState
 import { usePalette } from '../../theme/ThemeProvider';
 import { SPACING } from '../../theme/tokens';
 import { describeFit } from './hardwareMessages';
+import { listUsedSampleNumbers } from './listUsedSampleNumbers';
 import { StatusBadge } from './StatusBadge';
-
-export function listUsedSampleNumbers({ samples }: Module): number[] {
-  return samples.flatMap(({ data }, index) => (data.length > 0 ? [index + 1] : []));
-}
 
 export function SampleChecklist({ module }: { module: Module }): ReactNode {
   const usedSampleNumbers = listUsedSampleNumbers(module);

@@ -19,9 +19,10 @@ import type { HardwareState } from '../../store/hardware/HardwareState';
 import { describeLibraryError } from '../../store/library/libraryMessages';
 import { SPACING } from '../../theme/tokens';
 import { ModulePickerSheet } from '../library/ModulePickerSheet';
+import { listUsedSampleNumbers } from './listUsedSampleNumbers';
 import { LockedDuringJob } from './LockedDuringJob';
 import { PatternPreview } from './PatternPreview';
-import { listUsedSampleNumbers, SampleChecklist } from './SampleChecklist';
+import { SampleChecklist } from './SampleChecklist';
 
 const CONTENT_SEGMENTS = [
   { value: 'sample', label: 'Samples' },
@@ -44,7 +45,7 @@ export function SourceCard({ entry }: Props): ReactNode {
 }
 
 function describeSelection({ module, mapping, sampleNumbers }: HardwareState): string {
-  if (!module) return 'Choose a module';
+  if (!module) return 'Not loaded';
   if (mapping) return formatCount(module.patterns.length, 'pattern');
   const usedCount = listUsedSampleNumbers(module).length;
   if (usedCount === 0) return 'No samples';
@@ -53,7 +54,10 @@ function describeSelection({ module, mapping, sampleNumbers }: HardwareState): s
 
 function SourceHeader({ entry }: Props): ReactNode {
   const { isPhoneSized } = useLayout();
-  const isSampler = useAppStore('hardware', (state) => state.target === 'sampler');
+  const hasContentTabs = useAppStore(
+    'hardware',
+    ({ target, module }) => target === 'sampler' && module !== null,
+  );
   const content = useAppStore('hardware', (state) => state.samplerContent);
   const selectionText = useAppStore('hardware', describeSelection);
   const { selectModule, updateOptions } = useActions('hardware');
@@ -81,7 +85,7 @@ function SourceHeader({ entry }: Props): ReactNode {
             </AppText>
           </View>
         </Touchable>
-        {isSampler && (
+        {hasContentTabs && (
           <SegmentedControl
             segments={CONTENT_SEGMENTS}
             value={content}

@@ -9,6 +9,7 @@ import { SAMPLER_LIMITS, SUBSECTOR_SIZE, type TransferPlan } from '../../core/vo
 import { PART_SAMPLE_SLOT_COUNT, PATTERN_SLOT_COUNT } from '../../core/volca/VolcaPattern';
 import type { OutputRoute } from '../../services/audio/AudioEngine';
 import type { HardwareState, JobFailure } from '../../store/hardware/HardwareState';
+import { listUsedSampleNumbers } from './listUsedSampleNumbers';
 
 export const CABLE_INSTRUCTION = 'Connect audio out to the sync-in jack';
 
@@ -62,13 +63,15 @@ export function describeReplacement({ items }: TransferPlan): string {
   return `Replaces ${ranges.filter(Boolean).join(', ')}`;
 }
 
-export function describeRefusal({ plan, samplerModel }: HardwareState): string | undefined {
+export function describeRefusal({ module, plan, samplerModel }: HardwareState): string | undefined {
   const { slotCount, subsectorCount } = SAMPLER_LIMITS[samplerModel];
   switch (plan.refusal) {
     case null:
       return undefined;
     case 'noSamples':
-      return 'Select the samples to send.';
+      return module && listUsedSampleNumbers(module).length > 0
+        ? 'Select the samples to send.'
+        : 'Choose a module with samples.';
     case 'noNotes':
       return 'This pattern has no notes to send.';
     case 'emptySample':

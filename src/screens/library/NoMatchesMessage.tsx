@@ -53,7 +53,7 @@ export function NoMatchesMessage({ options, onShowAll }: Props): ReactNode {
       </StateMessage>
     );
   }
-  const message = 'Choose Move to cloud in the menu of a module.';
+  const message = 'Open a module’s menu and choose “Move to cloud”.';
   return (
     <StateMessage icon="cloud-outline" title="Nothing in the cloud yet" message={message}>
       {showAllButton}

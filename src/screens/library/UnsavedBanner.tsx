@@ -19,7 +19,7 @@ export function UnsavedBanner(): ReactNode {
         icon="alert-circle-outline"
         title="Unsaved changes"
         titleColor="danger"
-        subtitle={`Free space to save “${getDisplayName(moduleName)}”, or share it.`}
+        subtitle={`Free up space to save “${getDisplayName(moduleName)}”, or share it.`}
         trailing={<Button label="Retry" onPress={() => void saveNow()} />}
       />
     </Card>

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { BackHeader } from '../../components/BackHeader';
 import { Button } from '../../components/Button';
+import { formatTwoDigits } from '../../core/common/formatting';
 import { useActions, useAppStore } from '../../hooks/useAppStore';
 import { SPACING } from '../../theme/tokens';
 import { useModuleDisplayName } from './useModuleDisplayName';
@@ -14,7 +15,7 @@ const SAVE_STATUS_LABELS = { saving: 'Saving', saved: 'Saved', failed: 'Not save
 export function ModuleHeader({ children }: { children: ReactNode }): ReactNode {
   const { hasSideDock } = useModuleLayout();
   const name = useModuleDisplayName();
-  const channelCount = useAppStore('document', ({ module }) => module.channelCount);
+  const contextLabel = useContextLabel();
   const saveStatus = useAppStore('autosave', (autosave) => autosave.saveStatus);
   const { saveNow } = useActions('autosave');
   const hasFailed = saveStatus === 'failed';
@@ -23,9 +24,7 @@ export function ModuleHeader({ children }: { children: ReactNode }): ReactNode {
   return (
     <BackHeader
       title={name}
-      subtitle={
-        hasFailed || hasSideDock ? statusLabel : `${channelCount} channels · ${statusLabel}`
-      }
+      subtitle={hasFailed || hasSideDock ? statusLabel : `${contextLabel} · ${statusLabel}`}
       subtitleColor={hasFailed ? 'danger' : 'textMuted'}
     >
       {hasFailed && (
@@ -40,6 +39,19 @@ export function ModuleHeader({ children }: { children: ReactNode }): ReactNode {
       {children}
     </BackHeader>
   );
+}
+
+/** The channel count or, where no order strip shows it, the current position. */
+function useContextLabel(): string {
+  const { hasOrderStrip } = useModuleLayout();
+  const channelCount = useAppStore('document', ({ module }) => module.channelCount);
+  const orders = useAppStore('document', ({ module }) => module.orders);
+  return useAppStore('editor', ({ position, patternIndex }) => {
+    if (hasOrderStrip) return `${channelCount} channels`;
+    return orders[position] === patternIndex
+      ? `Position ${formatTwoDigits(position)}`
+      : 'Unused pattern';
+  });
 }
 
 const styles = StyleSheet.create({ retry: { marginHorizontal: SPACING.xs } });

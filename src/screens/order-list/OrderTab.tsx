@@ -71,7 +71,7 @@ function SongHeader(): ReactNode {
   return (
     <HorizontalStack gap={6} style={styles.header}>
       <AppText role="heading" variant="overline" color="textMuted" style={styles.fill}>
-        Song length {songLength} of {MAX_SONG_LENGTH} · {duration}
+        {isNarrow ? 'Length' : 'Song length'} {songLength} of {MAX_SONG_LENGTH} · {duration}
       </AppText>
       {!isNarrow && <HistoryButtons />}
       <Button

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { HorizontalStack, Spacer } from '../../components/HorizontalStack';
 import { useAppStore } from '../../hooks/useAppStore';
@@ -15,10 +15,6 @@ import { FollowButton, ResumeFollowButton } from './FollowButton';
 import { PatternGrid } from './grid/PatternGrid';
 import { SamplePanel } from './samples/SamplePanel';
 import { CursorMotionContext } from './useCursorCell';
-
-// In lower windows the order strip would leave too little room for the grid or the piano.
-const ORDER_STRIP_MIN_PORTRAIT_HEIGHT = 720;
-const ORDER_STRIP_MIN_LANDSCAPE_HEIGHT = 385;
 
 const SIDE_DOCK_WIDTH = 344;
 
@@ -48,8 +44,7 @@ function StackedLayout({
   transportRow: ReactNode;
 }): ReactNode {
   const { isWide, isNarrow } = useLayout();
-  const { height } = useWindowDimensions();
-  const hasOrderStrip = !isNarrow || height >= ORDER_STRIP_MIN_PORTRAIT_HEIGHT;
+  const { hasOrderStrip } = useModuleLayout();
   return (
     <View style={styles.column}>
       {hasOrderStrip && (
@@ -71,7 +66,7 @@ function StackedLayout({
 }
 
 function SideBySideLayout({ grid }: { grid: ReactNode }): ReactNode {
-  const { height } = useWindowDimensions();
+  const { hasOrderStrip } = useModuleLayout();
   const isDockCollapsed = useAppStore('settings', (settings) => settings.isDockCollapsed);
   const hasSelection = useAppStore('editor', (editor) => editor.selection !== null);
   return (
@@ -81,7 +76,7 @@ function SideBySideLayout({ grid }: { grid: ReactNode }): ReactNode {
         <ResumeFollowButton />
       ) : (
         <View style={styles.sideDock}>
-          {height >= ORDER_STRIP_MIN_LANDSCAPE_HEIGHT && (
+          {hasOrderStrip && (
             <HorizontalStack>
               <OrderStrip />
             </HorizontalStack>

@@ -47,11 +47,11 @@ export const CELL_COMMANDS = {
   clearEffect: { label: 'Clear effect', actions: [(editor) => editor.clearField('effect')] },
   clearCell: { label: 'Clear cell', actions: [(editor) => editor.clearCell()] },
   insertRow: {
-    label: 'Insert row in track, in all channels',
+    label: 'Insert row (track, all channels)',
     actions: [(editor) => editor.insertRow('track'), (editor) => editor.insertRow('allChannels')],
   },
   deleteRow: {
-    label: 'Delete row above in track, in all channels',
+    label: 'Delete row above (track, all channels)',
     actions: [
       (editor) => editor.deletePreviousRow('track'),
       (editor) => editor.deletePreviousRow('allChannels'),

@@ -71,7 +71,7 @@ export function describeInputFailure(failure: InputFailure, source: RecorderSour
       return {
         title: 'Recording was not allowed',
         message:
-          'Android calls this screen sharing. Rowtone takes only the sound, never the picture.',
+          'Allow screen sharing when Android asks. Rowtone takes only the sound, never the picture.',
       };
     case 'inputUnavailable':
       return {

@@ -13,7 +13,7 @@ import type { ConnectionFailure } from './RetroState';
 const MAX_SHOWN_REPLY_LENGTH = 160;
 
 const UNREACHABLE_MESSAGE =
-  'Check the address, and that the C64 is on, on the same network, with FTP File Service enabled.';
+  'Check the address. The C64 must be switched on and on this network, with FTP File Service enabled.';
 
 export const RETRO_MESSAGES: Record<RetroErrorCode, string> = {
   timeout: UNREACHABLE_MESSAGE,

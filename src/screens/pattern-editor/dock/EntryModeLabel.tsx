@@ -8,7 +8,7 @@ export function EntryModeLabel(): ReactNode {
   const isRecording = useAppStore('editor', (editor) => editor.isRecording);
   return (
     <AppText variant="label" color={isRecording ? 'danger' : 'textMuted'} isCentered isCompact>
-      {isRecording ? 'Keys write' : 'Preview only'}
+      {isRecording ? 'Writing notes' : 'Preview only'}
     </AppText>
   );
 }

@@ -40,7 +40,7 @@ export function PatternOptions(): ReactNode {
       </RowGroup>
       <TileGrid columnCount={2}>
         <Stepper
-          label="Quantise"
+          label="Quantize"
           value={quantizeRowCount}
           minimum={0}
           maximum={MAX_QUANTIZE_ROW_COUNT}
