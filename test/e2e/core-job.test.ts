@@ -22,7 +22,7 @@ import { importFiles, readSavedBytes } from '../support/previewLibrary';
 const modulePath = process.env.ROWTONE_E2E_MODULE;
 const fileBytes = modulePath ? readFileSync(modulePath) : serializeModule(createNeonHarbour());
 const original = parseModule(fileBytes);
-const name = original.name.trim();
+const name = original.name.trim() || 'song';
 const emptySlotIndexes = [...original.samples.keys()].filter(
   (index) => original.samples[index].data.length === 0,
 );

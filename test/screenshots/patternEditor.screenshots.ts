@@ -24,7 +24,7 @@ test('pattern editor', async ({ page }) => {
   await tapMenuTool(page, 'Row 00');
   await captureSheet(page, 'Menu', 'editor-menu');
   await captureSheet(page, 'Auto-chord', 'editor-auto-chord');
-  if (await getControl(page, 'button', 'Current sample').isVisible()) {
+  if (test.info().project.name !== 'tablet') {
     await captureSheet(page, 'Current sample', 'editor-sample-picker');
     await captureSheet(page, 'Step 1', 'editor-edit-step');
   }

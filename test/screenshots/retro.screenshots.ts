@@ -53,6 +53,7 @@ test('browsing', async ({ page }) => {
 test('uploading', async ({ page }) => {
   await openBrowser(page, 'c64-slow', 'demo-library');
   await tapButton(page, 'party');
+  await page.getByText('intro.sid').waitFor();
   await tapButton(page, 'Upload');
   await captureScreen(page, 'retro-upload-menu');
   await tapButton(page, 'From Library');
