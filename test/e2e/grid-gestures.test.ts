@@ -2,6 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { formatCellNote } from '../../src/core/mod-format/formatCell';
 import { parseModule } from '../../src/core/mod-format/parseModule';
+import { HANDLE_RADIUS } from '../../src/screens/pattern-editor/grid/selectionHandles';
 import { dragTouch, getControl, openPreview, tapButton } from '../support/preview';
 import {
   expectCursor,
@@ -66,17 +67,17 @@ test('a long press and a drag select a block', async ({ page }) => {
   await expect(page.getByRole('alert')).toContainText('3 rows');
 });
 
-test("the selection's corner can be dragged", async ({ page }) => {
-  await selectByLongPress(page);
-  const handle = await getCellPoint(page, { rowIndex: 3.5, channelIndex: 1.1, field: 'effect' });
-  await dragTouch(
-    page,
-    handle,
-    await getCellPoint(page, { rowIndex: 6.7, channelIndex: 1.1, field: 'effect' }),
-  );
-  await tapButton(page, 'Copy');
-  await expect(page.getByRole('alert')).toContainText('6 rows');
-});
+for (const holdMs of [0, LONG_PRESS_MS]) {
+  test(`the selection's corner can be dragged after ${holdMs} ms`, async ({ page }) => {
+    await selectByLongPress(page);
+    const lastField = await getCellPoint(page, { rowIndex: 3.5, channelIndex: 1, field: 'effect' });
+    const nextField = await getCellPoint(page, { rowIndex: 6.7, channelIndex: 2 });
+    const x = (lastField.x + nextField.x) / 2 - HANDLE_RADIUS;
+    await dragTouch(page, { x, y: lastField.y + 1 }, { x, y: nextField.y }, holdMs);
+    await tapButton(page, 'Copy');
+    await expect(page.getByRole('alert')).toContainText('6 rows');
+  });
+}
 
 test('a pinch enlarges the rows', async ({ page }) => {
   const { x, y } = await getCellPoint(page, { rowIndex: 2, channelIndex: 2 });

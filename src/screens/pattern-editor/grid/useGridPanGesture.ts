@@ -88,7 +88,7 @@ export function useGridPanGesture(
         );
         if (handle) {
           dragMode.set('selection');
-          scheduleOnRN(startSelectionDrag, start, handle);
+          scheduleOnRN(startSelectionDrag, start);
         } else {
           const isHorizontal =
             metrics.maxScrollX > 0 && Math.abs(x - start.x) > Math.abs(y - start.y);

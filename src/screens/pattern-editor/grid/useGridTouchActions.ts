@@ -8,7 +8,7 @@ import type { SystemService } from '../../../services/system/SystemService';
 import type { Stores } from '../../../store/createStores';
 import { convertToPatternPoint, findFieldAt, type GridMetrics, type Point } from './gridMetrics';
 import { getGridScene } from './gridScene';
-import type { SelectionHandle } from './selectionHandles';
+import { findHandleAt } from './selectionHandles';
 import type { GridScroll } from './useGridScroll';
 
 const EDGE_SCROLL_INTERVAL_MS = 70;
@@ -16,8 +16,8 @@ const EDGE_SCROLL_INTERVAL_MS = 70;
 /** What touches do on the JavaScript thread. Points are in view coordinates. */
 export type GridTouchActions = {
   tapPoint: (point: Point) => void;
-  /** Drags `handle` or, without one, starts a new selection at `point`. */
-  startSelectionDrag: (point: Point, handle?: SelectionHandle) => void;
+  /** Drags the selection handle at `point` or, without one, starts a new selection there. */
+  startSelectionDrag: (point: Point) => void;
   moveSelectionDrag: (point: Point) => void;
   endSelectionDrag: () => void;
 };
@@ -39,9 +39,12 @@ function createTouchActions(
   const getEditor = stores.editor.getState;
   let drag: SelectionDrag | undefined;
 
+  function getPatternPoint(point: Point): Point {
+    return convertToPatternPoint(metrics, point, scrollX.get(), getEditor().cursor.rowIndex);
+  }
+
   function findField(point: Point): ReturnType<typeof findFieldAt> {
-    const { rowIndex } = getEditor().cursor;
-    return findFieldAt(metrics, convertToPatternPoint(metrics, point, scrollX.get(), rowIndex));
+    return findFieldAt(metrics, getPatternPoint(point));
   }
 
   /** A tap on a shadow row goes to that position; one on a row number changes only the row. */
@@ -58,9 +61,10 @@ function createTouchActions(
     setCursor(point.x < metrics.gutterWidth ? { rowIndex: target.rowIndex } : target);
   }
 
-  function startSelectionDrag(point: Point, handle?: SelectionHandle): void {
+  function startSelectionDrag(point: Point): void {
     endSelectionDrag();
     system.triggerHaptic();
+    const handle = findHandleAt(metrics, getEditor().selection, getPatternPoint(point));
     const touchedCell = findField(point);
     drag = {
       anchor: handle?.anchor ?? touchedCell,
