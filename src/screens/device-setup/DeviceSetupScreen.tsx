@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 
 import { BackHeader } from '../../components/BackHeader';
@@ -25,6 +25,7 @@ export function DeviceSetupScreen({ navigation }: StackScreenProps<'DeviceSetup'
   const [openDialog, setOpenDialog] = useState<'discard' | 'forget' | null>(null);
   const [isSaving, setIsSaving] = useState(false);
   const [isFinished, setIsFinished] = useState(false);
+  const scrollView = useRef<ScrollView>(null);
   const hasTwoColumns = isLandscape && !isNarrow;
   const columnStyle = [styles.column, hasTwoColumns && styles.fill];
 
@@ -43,6 +44,11 @@ export function DeviceSetupScreen({ navigation }: StackScreenProps<'DeviceSetup'
     else setIsSaving(false);
   }
 
+  /** A test result pushes the buttons down. In one column, other cards follow them. */
+  function revealFormButtons(): void {
+    if (hasTwoColumns) scrollView.current?.scrollToEnd();
+  }
+
   return (
     <StackScreen>
       <BackHeader
@@ -51,12 +57,14 @@ export function DeviceSetupScreen({ navigation }: StackScreenProps<'DeviceSetup'
       />
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <ScrollView
+          ref={scrollView}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, hasTwoColumns && styles.twoColumns]}
         >
           <View style={columnStyle}>
             <DeviceFields form={form} />
             <FormActions
+              onResultLayout={revealFormButtons}
               form={form}
               saveLabel={pendingName ? 'Save and play' : 'Save'}
               isSaving={isSaving}

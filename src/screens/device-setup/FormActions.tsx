@@ -12,11 +12,23 @@ import type { ConnectionResult } from '../../store/retro/RetroState';
 import type { DeviceFormValues } from './parseDeviceForm';
 import type { DeviceForm } from './useDeviceForm';
 
-type Props = { form: DeviceForm; saveLabel: string; isSaving: boolean; onSave: () => void };
+type Props = {
+  form: DeviceForm;
+  saveLabel: string;
+  isSaving: boolean;
+  onSave: () => void;
+  onResultLayout: () => void;
+};
 type CompletedTest = { values: DeviceFormValues; result: ConnectionResult };
 
 /** The Test connection and Save buttons, and the result of a test of the current values. */
-export function FormActions({ form, saveLabel, isSaving, onSave }: Props): ReactNode {
+export function FormActions({
+  form,
+  saveLabel,
+  isSaving,
+  onSave,
+  onResultLayout,
+}: Props): ReactNode {
   const { system } = useServices();
   const { testConnection } = useActions('retro');
   const [isTesting, setIsTesting] = useState(false);
@@ -36,6 +48,18 @@ export function FormActions({ form, saveLabel, isSaving, onSave }: Props): React
 
   return (
     <>
+      {result && (
+        <Card role="status" aria-live="polite" onLayout={onResultLayout}>
+          <ListRow {...describeResult(result)} />
+        </Card>
+      )}
+      {result?.state === 'access-denied' && (
+        <Button
+          label="Open settings"
+          icon="open-outline"
+          onPress={() => system.openSystemSettings()}
+        />
+      )}
       <HorizontalStack style={styles.buttons}>
         <Button
           label="Test connection"
@@ -52,18 +76,6 @@ export function FormActions({ form, saveLabel, isSaving, onSave }: Props): React
           onPress={onSave}
         />
       </HorizontalStack>
-      {result && (
-        <Card role="status" aria-live="polite">
-          <ListRow {...describeResult(result)} />
-        </Card>
-      )}
-      {result?.state === 'access-denied' && (
-        <Button
-          label="Open settings"
-          icon="open-outline"
-          onPress={() => system.openSystemSettings()}
-        />
-      )}
     </>
   );
 }
