@@ -30,9 +30,11 @@ function padNumbers(text: string): string {
 /** Sorts directories first, then by name without case. Reports no progress. */
 export function* sortFiles(files: readonly RemoteFile[]): Job<RemoteFile[]> {
   // Precomputed keys avoid localeCompare, which crosses into Java for each call on Android.
-  const entries = files.map((file) => ({
-    file,
-    key: (file.type === 'directory' ? '0' : '1') + padNumbers(file.path.toLowerCase()),
-  }));
+  const entries: SortEntry[] = [];
+  for (const file of files) {
+    const key = (file.type === 'directory' ? '0' : '1') + padNumbers(file.path.toLowerCase());
+    entries.push({ file, key });
+    if (entries.length % MAX_ENTRIES_PER_STEP === 0) yield 0;
+  }
   return (yield* sortEntries(entries)).map(({ file }) => file);
 }
