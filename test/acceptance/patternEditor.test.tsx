@@ -95,6 +95,12 @@ describe('after saving a note on channel 7', () => {
   });
 });
 
+test('Record triggers a haptic', async () => {
+  await openEditor();
+  await pressControl('switch', 'Record');
+  expect(services.system.hapticCount).toBe(1);
+});
+
 test('keys only preview in an existing module', async () => {
   await openEditor();
   await pressPianoKey('C-3');

@@ -16,7 +16,7 @@ export function buildChunk(byteOrder, id, ...parts) {
 }
 
 /** Returns `frameCount` 16-bit levels that 8 bits represent exactly. */
-export function createRampLevels(frameCount) {
+function createRampLevels(frameCount) {
   return Int16Array.from({ length: frameCount }, (_, index) => ((index % 64) - 32) * 256);
 }
 
