@@ -63,7 +63,7 @@ test.each(files)('the worklets of $name capture no variable that can change', (f
 });
 
 describe('the check', () => {
-  const source = `let count = 0; const log = () => {}; function run() { 'worklet'; log(count); }`;
+  const source = `let count = 0; const log = () => {}; function logCount() { 'worklet'; log(count); }`;
 
   test('finds a called function', () => {
     expect(listCalledNames(listWorklets(source))).toEqual(['log']);
