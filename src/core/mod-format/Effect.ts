@@ -40,3 +40,8 @@ export const ExtendedEffect = {
 
 /** `9xx` starts a note at byte `xx * SAMPLE_OFFSET_UNIT`. */
 export const SAMPLE_OFFSET_UNIT = 256;
+
+/** With `3xx` and `5xy`, a note is the target of a slide and does not restart the sample. */
+export function isTonePortamento(effect: number): boolean {
+  return effect === Effect.TonePortamento || effect === Effect.TonePortamentoVolumeSlide;
+}

@@ -1,6 +1,7 @@
 import { replaceElement } from '../common/arrays';
 import { Effect, ExtendedEffect } from '../mod-format/Effect';
 import { CHANNEL_COUNTS, type Module, type Row, ROW_COUNT } from '../mod-format/Module';
+import { decodeBreakRow } from '../mod-format/patternBreak';
 import { DEFAULT_TEMPO, MIN_BPM } from '../mod-format/tempo';
 import { getRestartPosition, isStopEffectIgnored } from './dialect';
 
@@ -94,9 +95,8 @@ function jumpToPosition(flow: SongFlow, module: Module, position: number): void 
 }
 
 function breakPattern(flow: SongFlow, parameter: number): void {
-  const rowIndex = (parameter >> 4) * 10 + (parameter & 0x0f);
   flow.jumpPosition ??= flow.position + 1;
-  flow.jumpRowIndex = rowIndex < ROW_COUNT ? rowIndex : 0;
+  flow.jumpRowIndex = decodeBreakRow(parameter);
 }
 
 function applyExtendedEffect(flow: SongFlow, channelIndex: number, parameter: number): void {

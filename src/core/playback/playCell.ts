@@ -1,4 +1,4 @@
-import { Effect, ExtendedEffect } from '../mod-format/Effect';
+import { Effect, ExtendedEffect, isTonePortamento } from '../mod-format/Effect';
 import { type Cell, SAMPLE_SLOT_COUNT } from '../mod-format/Module';
 import { decodeFinetune } from '../mod-format/sampleHeader';
 import type { Channel, ChannelContext } from './Channel';
@@ -93,7 +93,7 @@ function readNote(channel: Channel, context: ChannelContext): void {
   if (command === ExtendedEffect.SetFinetune) channel.finetune = decodeFinetune(parameter);
   const period = applyFinetune(channel.cell.period, channel.finetune, context.dialect);
 
-  if (effect === Effect.TonePortamento || effect === Effect.TonePortamentoVolumeSlide) {
+  if (isTonePortamento(effect)) {
     channel.targetPeriod = period === channel.period ? 0 : period;
   } else if (command === ExtendedEffect.NoteDelay) {
     channel.delayedPeriod = period;

@@ -1,5 +1,6 @@
 import { clampNumber } from '../common/numbers';
 import { MAX_VOLUME } from '../mod-format/Module';
+import { decodeVolumeSlide } from '../mod-format/volumeSlide';
 import type { Channel } from './Channel';
 import type { Dialect } from './dialect';
 import { advanceOscillator, configureOscillator, getOscillatorOffset } from './Oscillator';
@@ -14,8 +15,7 @@ export function setVolume(channel: Channel, volume: number): void {
 
 /** `Axy`. */
 export function slideVolume(channel: Channel, parameter: number): void {
-  const increase = parameter >> 4;
-  setVolume(channel, channel.volume + (increase > 0 ? increase : -parameter));
+  setVolume(channel, channel.volume + decodeVolumeSlide(parameter));
 }
 
 /** `7xy`. */

@@ -1,4 +1,4 @@
-import { Effect, SAMPLE_OFFSET_UNIT } from '../mod-format/Effect';
+import { Effect, isTonePortamento, SAMPLE_OFFSET_UNIT } from '../mod-format/Effect';
 import { type Cell, MAX_VOLUME, type Row, type Sample } from '../mod-format/Module';
 import { BASE_NOTE, getPeriodNote, shiftNoteIntoRange } from '../mod-format/notes';
 import { MAX_PARAMETER_VALUE, NEUTRAL_SPEED } from './VolcaPattern';
@@ -30,10 +30,6 @@ export function isLoopedWhole({ data, loopLength }: Sample): boolean {
 
 export function isNoteInSpeedRange(note: number): boolean {
   return Math.abs(note - BASE_NOTE) <= MAX_SEMITONE_COUNT;
-}
-
-export function isPortamento({ effect }: Cell): boolean {
-  return effect === Effect.TonePortamento || effect === Effect.TonePortamentoVolumeSlide;
 }
 
 function convertPeriod(period: number): number {
@@ -73,7 +69,7 @@ class VoiceCollector {
     this.updateChannel(cell, channelIndex);
     const { sounding, volume } = this.channels[channelIndex];
     const hasNote = cell.period > 0;
-    if (hasNote && !(sounding && isPortamento(cell))) {
+    if (hasNote && !(sounding && isTonePortamento(cell.effect))) {
       this.triggerNote(cell, channelIndex, rowIndex);
     } else if (sounding && (hasNote || cell.sampleNumber > 0 || cell.effect === Effect.SetVolume)) {
       const speed = hasNote ? convertPeriod(cell.period) : sounding.event.speed;

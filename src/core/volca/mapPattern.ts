@@ -1,14 +1,8 @@
-import { Effect } from '../mod-format/Effect';
+import { Effect, isTonePortamento } from '../mod-format/Effect';
 import { type Cell, hasEffect, type Module, type Pattern, type Row } from '../mod-format/Module';
 import { getPeriodNote } from '../mod-format/notes';
 import { getTempoAfterCells } from '../mod-format/tempo';
-import {
-  collectVoices,
-  isLoopedWhole,
-  isNoteInSpeedRange,
-  isPortamento,
-  type Voice,
-} from './collectVoices';
+import { collectVoices, isLoopedWhole, isNoteInSpeedRange, type Voice } from './collectVoices';
 import { PART_COUNT, STEP_COUNT } from './VolcaPattern';
 
 /** At this speed a row lasts a sixteenth note, as a step does. */
@@ -91,7 +85,7 @@ function fitVoicesToParts(voices: Voice[]): Voice[] {
 
 function isEffectConverted(cell: Cell, rowIndex: number): boolean {
   if (cell.effect === Effect.SetTempo) return rowIndex === 0;
-  if (isPortamento(cell)) return cell.period > 0;
+  if (isTonePortamento(cell.effect)) return cell.period > 0;
   return CONVERTED_EFFECTS.includes(cell.effect) || endsPattern(cell);
 }
 

@@ -1,5 +1,6 @@
 import { formatSigned, formatTwoDigits } from '../../../core/common/formatting';
 import { ROW_COUNT } from '../../../core/mod-format/Module';
+import { decodeBreakRow, encodeBreakRow } from '../../../core/mod-format/patternBreak';
 import {
   DEFAULT_TEMPO,
   MAX_BPM,
@@ -71,15 +72,11 @@ export const VOLUME_SLIDE_CONTROL = createByteControl('Slide', {
   formatValue: formatSigned,
 });
 
-/** The row is binary-coded decimal, and a row above 63 means row 0. */
 export const BREAK_ROW_CONTROL = createByteControl('Row', {
   kind: 'stepper',
   maximum: ROW_COUNT - 1,
-  readValue(parameter) {
-    const rowIndex = getHighNibble(parameter) * 10 + getLowNibble(parameter);
-    return rowIndex < ROW_COUNT ? rowIndex : 0;
-  },
-  writeValue: (rowIndex) => (Math.floor(rowIndex / 10) << 4) | (rowIndex % 10),
+  readValue: decodeBreakRow,
+  writeValue: encodeBreakRow,
   formatValue: formatTwoDigits,
 });
 
