@@ -1,6 +1,7 @@
-import { z, type ZodType } from 'zod';
+import { z } from 'zod';
 
 import { formatHex } from '../../core/common/formatting';
+import { parseJson } from '../parseJson';
 import { encodeCp437 } from './cp437';
 import { getExtension } from './remotePaths';
 import { RefusalError, RetroError } from './RetroError';
@@ -98,15 +99,6 @@ export class RestClient {
 /** `encodeURIComponent` would encode a non-ASCII character as UTF-8. */
 function encodeQueryValue(text: string): string {
   return text.replace(/[^\w.~-]/g, (character) => `%${formatHex(encodeCp437(character)[0], 2)}`);
-}
-
-/** Returns null unless `text` is JSON that matches `schema`. An unknown route sends no JSON. */
-function parseJson<Value>(text: string, schema: ZodType<Value>): Value | null {
-  try {
-    return schema.parse(JSON.parse(text));
-  } catch {
-    return null;
-  }
 }
 
 /** A mount from the device's menu splits the path over both fields; a REST mount does not. */

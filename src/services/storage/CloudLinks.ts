@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
 import { SerialQueue } from '../jobs/SerialQueue';
+import { parseJson } from '../parseJson';
 import type { AtomicFileStorage } from './AtomicFileStorage';
 import type { CloudDirectory } from './CloudStorage';
-import { parseStoredJson } from './parseStoredJson';
 import { CLOUD_LINKS_PATH } from './storageLayout';
 
 const LINK_SCHEMA = z.object({
@@ -84,7 +84,7 @@ export class CloudLinks {
   private async getRecord(): Promise<CloudRecord> {
     if (this.record) return this.record;
     const json = await this.files.readText(CLOUD_LINKS_PATH);
-    return (this.record ??= parseStoredJson(json, RECORD_SCHEMA) ?? EMPTY_RECORD);
+    return (this.record ??= parseJson(json, RECORD_SCHEMA) ?? EMPTY_RECORD);
   }
 
   private updateRecord(

@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import type { ModuleSummary } from '../../core/library/LibraryEntry';
 import { CHANNEL_COUNTS } from '../../core/mod-format/Module';
+import { parseJson } from '../parseJson';
 import type { AtomicFileStorage } from './AtomicFileStorage';
-import { parseStoredJson } from './parseStoredJson';
 import { INDEX_PATH } from './storageLayout';
 
 /** Increment it when summaries are computed differently: any other version is rebuilt. */
@@ -76,7 +76,7 @@ export class LibraryIndex {
 
   private async readRecords(): Promise<void> {
     const json = await this.files.readText(INDEX_PATH).catch(() => null);
-    for (const record of parseStoredJson(json, INDEX_SCHEMA)?.records ?? []) {
+    for (const record of parseJson(json, INDEX_SCHEMA)?.records ?? []) {
       this.records.set(record.moduleId, record);
     }
   }

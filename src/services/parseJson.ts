@@ -1,7 +1,7 @@
 import type { ZodType } from 'zod';
 
 /** Returns null when `json` is missing, malformed or does not match `schema`. */
-export function parseStoredJson<Value>(json: string | null, schema: ZodType<Value>): Value | null {
+export function parseJson<Value>(json: string | null, schema: ZodType<Value>): Value | null {
   try {
     return json === null ? null : schema.parse(JSON.parse(json));
   } catch {
