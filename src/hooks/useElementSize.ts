@@ -9,7 +9,9 @@ export function useElementSize(): [Size, (event: LayoutChangeEvent) => void] {
   const handleLayout = useCallback(({ nativeEvent }: LayoutChangeEvent) => {
     const { width, height } = nativeEvent.layout;
     // A hidden screen measures 0; keeping the last size avoids a redraw when it returns.
-    if (width > 0) setSize({ width, height });
+    if (width === 0) return;
+    // A view that only moved or reappeared keeps its size object, and so its recorded drawing.
+    setSize((last) => (last.width === width && last.height === height ? last : { width, height }));
   }, []);
   return [size, handleLayout];
 }
