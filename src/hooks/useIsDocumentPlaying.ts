@@ -1,10 +1,7 @@
 import { useAppStore } from './useAppStore';
+import { useIsModulePlaying } from './useIsModulePlaying';
 
 /** False while the Library plays another module than the open one. */
 export function useIsDocumentPlaying(): boolean {
-  const moduleId = useAppStore('document', (document) => document.moduleId);
-  return useAppStore(
-    'playback',
-    (playback) => playback.status === 'playing' && playback.moduleId === moduleId,
-  );
+  return useIsModulePlaying(useAppStore('document', (document) => document.moduleId));
 }

@@ -4,10 +4,10 @@ import { ModuleCover } from '../../components/ModuleCover';
 import { ActionSheet, type SheetAction } from '../../components/overlays/ActionSheet';
 import type { LibraryEntry } from '../../core/library/LibraryEntry';
 import { useActions, useAppStore } from '../../hooks/useAppStore';
+import { useIsModulePlaying } from '../../hooks/useIsModulePlaying';
 import { usePlayOnC64 } from '../retro-browser/usePlayOnC64';
 import { formatEntryDetails, getEntryWarning } from './formatEntry';
 import type { ModuleOverlay } from './ModuleOverlay';
-import { useIsModulePlaying } from './useIsModulePlaying';
 
 type Props = {
   entry: LibraryEntry;

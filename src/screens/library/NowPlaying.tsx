@@ -10,10 +10,10 @@ import { formatDuration } from '../../core/common/formatting';
 import type { ModuleSummary } from '../../core/library/LibraryEntry';
 import { useAnimationFrames } from '../../hooks/useAnimationFrames';
 import { useActions, useAppStore } from '../../hooks/useAppStore';
+import { useIsModulePlaying } from '../../hooks/useIsModulePlaying';
 import { useLayout } from '../../hooks/useLayout';
 import { SPACING } from '../../theme/tokens';
 import { useEditorNavigation } from './useEditorNavigation';
-import { useIsModulePlaying } from './useIsModulePlaying';
 
 const ELAPSED_TIME_INTERVAL_MS = 250;
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { IconButton } from '../../components/IconButton';
 import type { LibraryEntry } from '../../core/library/LibraryEntry';
 import { useActions } from '../../hooks/useAppStore';
-import { useIsModulePlaying } from './useIsModulePlaying';
+import { useIsModulePlaying } from '../../hooks/useIsModulePlaying';
 
 export function PlayButton({ entry }: { entry: LibraryEntry }): ReactNode {
   const isPlaying = useIsModulePlaying(entry.id);

@@ -1,6 +1,6 @@
-import { useAppStore } from '../../hooks/useAppStore';
+import { useAppStore } from './useAppStore';
 
-export function useIsModulePlaying(moduleId: string): boolean {
+export function useIsModulePlaying(moduleId: string | null): boolean {
   return useAppStore(
     'playback',
     (playback) => playback.moduleId === moduleId && playback.status === 'playing',
